@@ -1,0 +1,3 @@
+export const RANK_BONUS_POINTS = 20_000;
+export const NEW_FAN_BONUS_POINTS = 30_000;
+export const NEW_FAN_BONUS_THRESHOLD = 100;

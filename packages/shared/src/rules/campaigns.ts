@@ -1,0 +1,1 @@
+export const ANNOUNCEMENT_DEADLINE_DAYS = 14;
