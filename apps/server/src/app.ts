@@ -1,0 +1,59 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import { DAY_KEY_HEADER, SERVER_TIME_HEADER } from '@cheerline/shared/api/headers';
+import { toDayKey } from '@cheerline/shared/rules/calendar';
+import { MAX_JSON_BODY_BYTES } from '@cheerline/shared/rules/limits';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import type { AppContext } from './context';
+import { createRequestLimiters } from './features/auth/request-limiter';
+import { registerErrorHandlers } from './http/error-handler';
+import { registerOpenApi } from './http/openapi';
+import { registerEndpoints } from './http/register-endpoints';
+import { createSecurityHeaderOptions } from './http/security-headers';
+import { registerValidation } from './http/validation';
+import { registerWebApp } from './http/web-app';
+import { createHandlers, createLinkPreviews } from './routes';
+
+const REQUEST_TIMEOUT_MS = 120_000;
+const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
+export async function buildApp(context: AppContext): Promise<FastifyInstance> {
+  const { settings } = context;
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const app = Fastify({
+    loggerInstance,
+    // Request logs would contain client addresses and sign-in link tokens.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+  });
+
+  registerValidation(app);
+  registerErrorHandlers(app);
+  await app.register(helmet, createSecurityHeaderOptions(settings));
+  // Authentication uses a bearer header and no cookies, so any origin may call the API.
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'DELETE'],
+    exposedHeaders: [SERVER_TIME_HEADER, DAY_KEY_HEADER, 'retry-after'],
+    maxAge: PREFLIGHT_MAX_AGE_SECONDS,
+  });
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    const now = context.clock.now();
+    reply.header(SERVER_TIME_HEADER, now.toISOString()).header(DAY_KEY_HEADER, toDayKey(now));
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    done();
+  });
+
+  if (settings.webDirectory !== undefined) {
+    await registerWebApp(app, {
+      webDirectory: settings.webDirectory,
+      publicUrl: settings.publicUrl,
+      linkPreviews: createLinkPreviews(context),
+    });
+  }
+  await registerOpenApi(app);
+  const limiters = createRequestLimiters(context.clock);
+  registerEndpoints(app, { context, limiters, handlers: createHandlers(context, limiters) });
+  return app;
+}

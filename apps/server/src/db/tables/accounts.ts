@@ -1,0 +1,51 @@
+import type { Language } from '@cheerline/shared/copy';
+import type { DayKey } from '@cheerline/shared/rules/calendar';
+import type { Generated } from 'kysely';
+
+export interface AccountTables {
+  /** A deleted account keeps its row, without personal data, so that the ledgers stay whole. */
+  users: {
+    id: Generated<string>;
+    email: string | null;
+    emailHash: string | null;
+    nickname: string | null;
+    /** `nickname` with case and width folded. */
+    nicknameKey: string | null;
+    birthDate: DayKey | null;
+    artistId: string | null;
+    artistChangedAt: Date | null;
+    points: Generated<number>;
+    role: Generated<'fan' | 'operator'>;
+    inviteCode: string | null;
+    invitedBy: string | null;
+    isNewFanCounted: Generated<boolean>;
+    /** Set on a rejoined account: the KST day on which its address last deleted an account. */
+    previousDeletionDay: DayKey | null;
+    photoUrl: string | null;
+    language: Language;
+    termsVersion: number;
+    termsAcceptedAt: Date;
+    suspensionReason: string | null;
+    pushToken: string | null;
+    /** The session that registered `pushToken`. Pushes stop when that session ends. */
+    pushSessionHash: string | null;
+    isPushEnabled: Generated<boolean>;
+    /** Hides the nickname in supporter lists. */
+    isAnonymous: Generated<boolean>;
+    createdAt: Date;
+    deleted: Generated<boolean>;
+  };
+  deletedIdentities: { emailHash: string; deletedAt: Date };
+  /** `userId` is null between verification and sign-up. */
+  sessions: { tokenHash: string; userId: string | null; inviteCode: string | null; expiresAt: Date };
+  verificationCodes: {
+    linkTokenHash: string;
+    purpose: string;
+    recipientHash: string;
+    codeHash: string;
+    payload: object;
+    failedAttemptCount: Generated<number>;
+    expiresAt: Date;
+  };
+  quotaEvents: { id: Generated<string>; quotaName: string; subject: string; expiresAt: Date };
+}

@@ -1,0 +1,19 @@
+import type { AccountTables } from './accounts';
+import type { ArtistTables } from './artists';
+import type { CampaignTables } from './campaigns';
+import type { LedgerTables } from './ledgers';
+import type { MissionTables } from './missions';
+import type { NotificationTables } from './notifications';
+import type { OperatorLogTables } from './operator-log';
+import type { RankingTables } from './ranking';
+
+export interface Tables
+  extends
+    AccountTables,
+    ArtistTables,
+    CampaignTables,
+    LedgerTables,
+    MissionTables,
+    NotificationTables,
+    OperatorLogTables,
+    RankingTables {}

@@ -1,0 +1,19 @@
+import type { AppContext } from '../context';
+import { deleteExpiredCredentials } from '../features/auth/cleanup';
+
+/** Each job is idempotent, safe to run from several processes at once, and cheap when nothing is due. */
+const DUE_JOBS: ((context: AppContext) => Promise<void>)[] = [deleteExpiredCredentials];
+
+/** Runs everything that is due by `context.clock`. One failing job does not block the others. */
+export async function runDueJobs(context: AppContext): Promise<void> {
+  const failedJobNames: string[] = [];
+  for (const runJob of DUE_JOBS) {
+    try {
+      await runJob(context);
+    } catch (error) {
+      context.logger.error({ err: error, job: runJob.name }, 'Scheduled job failed');
+      failedJobNames.push(runJob.name);
+    }
+  }
+  if (failedJobNames.length > 0) throw new Error(`Scheduled jobs failed: ${failedJobNames.join(', ')}`);
+}
