@@ -1,8 +1,9 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
 import { DAY_KEY_HEADER, SERVER_TIME_HEADER } from '@cheerline/shared/api/headers';
 import { toDayKey } from '@cheerline/shared/rules/calendar';
-import { MAX_JSON_BODY_BYTES } from '@cheerline/shared/rules/limits';
+import { MAX_IMAGE_BYTES, MAX_JSON_BODY_BYTES } from '@cheerline/shared/rules/limits';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { AppContext } from './context';
 import { createRequestLimiters } from './features/auth/request-limiter';
@@ -37,6 +38,9 @@ export async function buildApp(context: AppContext): Promise<FastifyInstance> {
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
     exposedHeaders: [SERVER_TIME_HEADER, DAY_KEY_HEADER, 'retry-after'],
     maxAge: PREFLIGHT_MAX_AGE_SECONDS,
+  });
+  await app.register(multipart, {
+    limits: { files: 1, fields: 4, fieldSize: 1024, fileSize: MAX_IMAGE_BYTES },
   });
   app.addHook('onSend', (_request, reply, _payload, done) => {
     const now = context.clock.now();

@@ -6,6 +6,7 @@ import type { RequestLimiters } from './features/auth/request-limiter';
 import { createAuthHandlers } from './features/auth/routes';
 import { createFillHandlers } from './features/fills/routes';
 import { createGaugeHandlers, createGaugeLinkPreviews } from './features/gauge/routes';
+import { createMediaHandlers } from './features/media/routes';
 import { createMissionHandlers } from './features/missions/routes';
 import { createNotificationHandlers } from './features/notifications/routes';
 import { createProfileHandlers } from './features/profile/routes';
@@ -20,6 +21,7 @@ export function createHandlers(context: AppContext, limiters: RequestLimiters): 
     ...createAuthHandlers(context),
     ...createFillHandlers(context, limiters.account),
     ...createGaugeHandlers(context),
+    ...createMediaHandlers(context),
     ...createMissionHandlers(context),
     ...createNotificationHandlers(context),
     ...createProfileHandlers(context),

@@ -1,8 +1,9 @@
 import type { AppContext } from '../context';
 import { deleteExpiredCredentials } from '../features/auth/cleanup';
+import { deleteUnusedMedia } from '../features/media/cleanup';
 
 /** Each job is idempotent, safe to run from several processes at once, and cheap when nothing is due. */
-const DUE_JOBS: ((context: AppContext) => Promise<void>)[] = [deleteExpiredCredentials];
+const DUE_JOBS: ((context: AppContext) => Promise<void>)[] = [deleteExpiredCredentials, deleteUnusedMedia];
 
 /** Runs everything that is due by `context.clock`. One failing job does not block the others. */
 export async function runDueJobs(context: AppContext): Promise<void> {

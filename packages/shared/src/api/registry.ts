@@ -3,6 +3,7 @@ import { artistEndpoints } from './endpoints/artists';
 import { authEndpoints } from './endpoints/auth';
 import { fillEndpoints } from './endpoints/fills';
 import { gaugeEndpoints } from './endpoints/gauge';
+import { mediaEndpoints } from './endpoints/media';
 import { missionEndpoints } from './endpoints/missions';
 import { notificationEndpoints } from './endpoints/notifications';
 import { profileEndpoints } from './endpoints/profile';
@@ -14,6 +15,7 @@ export const endpoints = {
   ...authEndpoints,
   ...fillEndpoints,
   ...gaugeEndpoints,
+  ...mediaEndpoints,
   ...missionEndpoints,
   ...notificationEndpoints,
   ...profileEndpoints,

@@ -6,6 +6,7 @@ import { commonCopy, commonErrors } from './areas/common';
 import { fillCopy, fillErrors } from './areas/fill';
 import { gaugeCopy } from './areas/gauge';
 import { inputErrors } from './areas/input';
+import { mediaCopy, mediaErrors } from './areas/media';
 import { missionCopy, missionErrors } from './areas/missions';
 
 const errors = {
@@ -15,6 +16,7 @@ const errors = {
   ...commonErrors,
   ...fillErrors,
   ...inputErrors,
+  ...mediaErrors,
   ...missionErrors,
 };
 
@@ -27,6 +29,7 @@ export const catalog = {
   errors,
   fill: fillCopy,
   gauge: gaugeCopy,
+  media: mediaCopy,
   missions: missionCopy,
 };
 

@@ -1,5 +1,6 @@
 import { sql, type Migration } from 'kysely';
 import { accountsSchema } from './010-accounts';
+import { mediaSchema } from './015-media';
 import { artistsSchema } from './020-artists';
 import { ledgersSchema } from './030-ledgers';
 import { rankingSchema } from './040-ranking';
@@ -19,6 +20,7 @@ function createMigration(statements: string): Migration {
 /** Applied in name order. A released migration is never edited; a schema change gets a new one. */
 export const migrations: Record<string, Migration> = {
   '010-accounts': createMigration(accountsSchema),
+  '015-media': createMigration(mediaSchema),
   '020-artists': createMigration(artistsSchema),
   '030-ledgers': createMigration(ledgersSchema),
   '040-ranking': createMigration(rankingSchema),

@@ -2,6 +2,7 @@ import type { AccountTables } from './accounts';
 import type { ArtistTables } from './artists';
 import type { CampaignTables } from './campaigns';
 import type { LedgerTables } from './ledgers';
+import type { MediaTables } from './media';
 import type { MissionTables } from './missions';
 import type { NotificationTables } from './notifications';
 import type { OperatorLogTables } from './operator-log';
@@ -13,6 +14,7 @@ export interface Tables
     ArtistTables,
     CampaignTables,
     LedgerTables,
+    MediaTables,
     MissionTables,
     NotificationTables,
     OperatorLogTables,

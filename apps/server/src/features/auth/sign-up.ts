@@ -34,7 +34,8 @@ export async function signUp(
   session: Session,
   input: SignUpInput,
 ): Promise<Profile> {
-  if (session.user) throw new ApiError(409, 'alreadySignedUp');
+  // A retry after a lost response receives the account that the first attempt created.
+  if (session.user) return getProfile(db, session.user.id, clock.now());
   const now = clock.now();
   const email = readSignUpEmail(session.token);
   const emailHash = hashEmail(settings.secret, email);

@@ -8,6 +8,7 @@ export const artistCopy = {
   searchLabel: { en: 'Search artists', ko: '아티스트 검색' },
   searchPlaceholder: { en: 'Name, group or initials', ko: '이름, 그룹 또는 초성' },
   debut: { en: 'Debut {{debutDate, date}}', ko: '{{debutDate, date}} 데뷔' },
+  debutYear: { en: 'Debut {{year}}', ko: '{{year}}년 데뷔' },
   current: { en: 'Yours', ko: '응원 중' },
   noMatchTitle: { en: 'No artist by that name yet', ko: '아직 등록되지 않은 아티스트예요' },
   noArtistsTitle: { en: 'No artists are listed yet', ko: '아직 등록된 아티스트가 없어요' },

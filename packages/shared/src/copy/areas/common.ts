@@ -10,7 +10,7 @@ export const commonCopy = {
     en: 'Rank never decides an ad. Every full gauge wins one.',
     ko: '광고는 순위와 상관없어요. 게이지만 채우면 무조건 진행돼요.',
   },
-  learnMore: { en: 'Learn more', ko: '자세히 보기' },
+  learnMore: { en: 'Learn\u00a0more', ko: '자세히\u00a0보기' },
   back: { en: 'Back', ko: '뒤로' },
   close: { en: 'Close', ko: '닫기' },
   cancel: { en: 'Cancel', ko: '취소' },
