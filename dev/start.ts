@@ -2,6 +2,7 @@ import { runEntryPoint } from '@cheerline/server/process-lifecycle';
 import concurrently from 'concurrently';
 import { EXPO_ENVIRONMENT } from '../scripts/expo-cli';
 import { readDevEnvironment } from './environment';
+import { preparePhoneProject } from './phone-project';
 
 runEntryPoint(async () => {
   const { APP_PORT, LAN_HOST, apiUrl } = readDevEnvironment();
@@ -11,7 +12,7 @@ runEntryPoint(async () => {
       {
         name: 'app',
         command: `npx expo start --port ${APP_PORT}`,
-        cwd: 'dev/phone',
+        cwd: preparePhoneProject(),
         env: {
           ...EXPO_ENVIRONMENT,
           EXPO_PUBLIC_API_URL: apiUrl,

@@ -1,0 +1,43 @@
+import { endpoints } from '@cheerline/shared/api';
+import { useCopy } from '@/hooks/app/useCopy';
+import { useSignOut } from '@/hooks/auth/useSignOut';
+import { useApiForm } from '@/hooks/forms/useApiForm';
+import { api } from '@/lib/api/client';
+import { setProfile } from '@/lib/api/session';
+import { useEntryLinkStore } from '@/lib/stores/entry-link';
+import { CheckboxField } from '../ui/ChoiceFields';
+import { DateField, InputField } from '../ui/InputField';
+import { Column } from '../ui/Layout';
+import { SubmitButton } from '../ui/SubmitButton';
+import { TextButton } from '../ui/TextButton';
+
+export function SignUpForm() {
+  const { t } = useCopy();
+  const signOut = useSignOut();
+  const inviteCode = useEntryLinkStore((state) => state.inviteCode);
+  const form = useApiForm({
+    schema: endpoints.signUp.body,
+    initialValues: { nickname: '', birthDate: '', acceptedTerms: false },
+    onSubmit: async (body) => setProfile(await api.signUp({ body: { ...body, inviteCode } })),
+  });
+
+  return (
+    <Column gap="lg">
+      <InputField
+        {...form.bindField('nickname')}
+        label={t('auth.nicknameLabel')}
+        hint={t('auth.nicknameHint')}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <DateField
+        {...form.bindField('birthDate')}
+        label={t('auth.birthDateLabel')}
+        hint={t('auth.birthDateHint')}
+      />
+      <CheckboxField {...form.bindField('acceptedTerms')} label={t('auth.acceptTerms')} />
+      <SubmitButton form={form} label={t('auth.createAccount')} />
+      <TextButton label={t('auth.useAnotherEmail')} color="quiet" onPress={() => signOut.mutate()} />
+    </Column>
+  );
+}

@@ -1,0 +1,87 @@
+import { isClientError } from '@cheerline/shared/api';
+import type { UseQueryResult } from '@tanstack/react-query';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect, useState, type ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useCopy } from '@/hooks/app/useCopy';
+import { getErrorMessage } from '@/lib/api/error-message';
+import { colors } from '@/theme';
+import { AppText } from './AppText';
+import { Callout } from './Callout';
+import { Column, Row } from './Layout';
+import { StateMessage } from './StateMessage';
+
+const SLOW_REQUEST_THRESHOLD_MS = 2500;
+
+type QueryState = Pick<UseQueryResult, 'error' | 'fetchStatus'> & { refetch: () => unknown };
+
+function LoadingView({ placeholder }: { placeholder: ReactNode }) {
+  const { t } = useCopy();
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), SLOW_REQUEST_THRESHOLD_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <Column role="progressbar" aria-label={t('common.loading')}>
+      {isSlow && (
+        <Row justify="center">
+          <ActivityIndicator aria-hidden color={colors.accent} />
+          <AppText variant="caption" color="quiet">
+            {t('common.slowLoading')}
+          </AppText>
+        </Row>
+      )}
+      {placeholder}
+    </Column>
+  );
+}
+
+/** The loading, offline or error state of a query that has no data to show. */
+export function QueryFallback({ query, placeholder }: { query: QueryState; placeholder: ReactNode }) {
+  const { t } = useCopy();
+  if (query.fetchStatus === 'paused')
+    return <StateMessage icon={WifiOff} title={t('common.offlineTitle')} message={t('common.offlineBody')} />;
+  if (!query.error || query.fetchStatus === 'fetching') return <LoadingView placeholder={placeholder} />;
+  return (
+    <StateMessage
+      icon={CircleAlert}
+      title={t('common.loadFailedTitle')}
+      message={getErrorMessage(query.error)}
+      action={{ label: t('common.retry'), variant: 'secondary', onPress: () => void query.refetch() }}
+    />
+  );
+}
+
+export function StaleDataNotice({ query }: { query: QueryState }) {
+  const { t } = useCopy();
+  if (!query.error || query.fetchStatus === 'paused') return null;
+  return (
+    <Callout
+      tone="warning"
+      message={t('common.refreshFailed')}
+      action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
+    />
+  );
+}
+
+interface QueryViewProps<Data> {
+  query: QueryState & { data: Data | undefined };
+  /** A skeleton in the shape of the content. */
+  placeholder: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders cached data first, unless the server reports that it no longer exists. */
+export function QueryView<Data>({ query, placeholder, children }: QueryViewProps<Data>) {
+  const isRemoved = isClientError(query.error) && query.error.status === 404;
+  if (query.data === undefined || isRemoved) return <QueryFallback query={query} placeholder={placeholder} />;
+  return (
+    <>
+      <StaleDataNotice query={query} />
+      {children(query.data)}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '@/theme';
+import { AppText } from './AppText';
+import { Column, Row } from './Layout';
+import { TextButton } from './TextButton';
+
+interface SectionProps {
+  title: string;
+  action?: { label: string; onPress: () => void };
+  children?: ReactNode;
+}
+
+export function Section({ title, action, children }: SectionProps) {
+  return (
+    <View>
+      <Row justify="space-between" style={action ? styles.titleRowWithAction : styles.titleRow}>
+        <AppText role="heading" variant="eyebrow" color="quiet">
+          {title}
+        </AppText>
+        {action && <TextButton {...action} />}
+      </Row>
+      <Column>{children}</Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: { paddingVertical: spacing.sm },
+  titleRowWithAction: { marginTop: -spacing.sm },
+});

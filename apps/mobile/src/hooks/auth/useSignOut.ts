@@ -1,0 +1,9 @@
+import { useMutation } from '@tanstack/react-query';
+import { api } from '@/lib/api/client';
+import { showErrorToast } from '@/lib/api/error-message';
+import { endSession } from '@/lib/api/session';
+
+/** Needs the server's confirmation, since a session that is only forgotten locally would keep receiving pushes. */
+export function useSignOut() {
+  return useMutation({ mutationFn: () => api.signOut(), onSuccess: endSession, onError: showErrorToast });
+}

@@ -1,0 +1,15 @@
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import type { DeviceServices } from '@/lib/device/services';
+import { DeviceServicesContext } from '@/providers/device-services';
+
+const routeContext = require.context('../app');
+
+/** Starts the app with the services that an entry point hands in. */
+export function registerApp(services: DeviceServices): void {
+  registerRootComponent(() => (
+    <DeviceServicesContext value={services}>
+      <ExpoRoot context={routeContext} />
+    </DeviceServicesContext>
+  ));
+}

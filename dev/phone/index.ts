@@ -1,0 +1,5 @@
+import '@expo/metro-runtime';
+import { registerApp } from '@/register-app';
+import { devPushGateway } from './push-gateway';
+
+registerApp({ push: devPushGateway });
