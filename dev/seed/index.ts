@@ -5,9 +5,19 @@ import { createFrozenClock } from '../stand-ins/clock';
 import { seedFandoms } from './fandoms';
 import { HISTORY_DAY_COUNT, seedHistory } from './history';
 import type { SeedState } from './state';
+import { seedCampaigns } from './campaigns';
+import { seedBoard } from './board';
+import { seedRights } from './rights';
+import { seedSupport } from './support';
 
 /** Steps run in order. Each sets `state.clock` to the instants at which its events happen. */
-const SEED_STEPS: ((state: SeedState) => Promise<void>)[] = [seedHistory];
+const SEED_STEPS: ((state: SeedState) => Promise<void>)[] = [
+  seedHistory,
+  seedCampaigns,
+  seedBoard,
+  seedRights,
+  seedSupport,
+];
 
 /** Fills a database that has no accounts with sample data, by calling the server's own feature functions. */
 export function seedEmptyDatabase(server: Server): Promise<void> {

@@ -13,6 +13,19 @@ import { createProfileHandlers } from './features/profile/routes';
 import { createSystemHandlers } from './features/system/routes';
 import type { Handlers } from './http/handlers';
 import type { LinkPreviews } from './http/link-preview';
+import { createPointHandlers } from './features/points/routes';
+import { createRoundHandlers } from './features/rounds/routes';
+import { createCampaignHandlers, createCampaignLinkPreviews } from './features/campaigns/routes';
+import { createTargetHandlers } from './features/targets/routes';
+import { createRankingHandlers } from './features/ranking/routes';
+import { createPolicyHandlers } from './features/policy/routes';
+import { createRightsHandlers } from './features/rights/routes';
+import { createBoardHandlers } from './features/board/routes';
+import { createModerationHandlers } from './features/moderation/routes';
+import { createAccountHandlers } from './features/account/routes';
+import { createInquiryHandlers } from './features/inquiries/routes';
+import { createNoticeHandlers } from './features/notices/routes';
+import { createAdminHandlers } from './features/admin/routes';
 
 export function createHandlers(context: AppContext, limiters: RequestLimiters): Handlers<Endpoints> {
   return {
@@ -25,12 +38,26 @@ export function createHandlers(context: AppContext, limiters: RequestLimiters): 
     ...createMissionHandlers(context),
     ...createNotificationHandlers(context),
     ...createProfileHandlers(context),
+    ...createPointHandlers(context),
+    ...createRoundHandlers(context),
+    ...createCampaignHandlers(context),
+    ...createTargetHandlers(context),
+    ...createRankingHandlers(context),
+    ...createPolicyHandlers(context),
+    ...createRightsHandlers(context),
+    ...createBoardHandlers(context),
+    ...createModerationHandlers(context),
+    ...createAccountHandlers(context),
+    ...createInquiryHandlers(context),
+    ...createNoticeHandlers(context),
+    ...createAdminHandlers(context),
     ...createSystemHandlers(context),
   };
 }
 
 export function createLinkPreviews(context: AppContext): LinkPreviews {
   return {
+    ...createCampaignLinkPreviews(context),
     ...createGaugeLinkPreviews(context),
   };
 }

@@ -5,6 +5,9 @@ import { ProfileLoadingScreen } from '@/components/auth/ProfileLoadingScreen';
 import { RedirectToWelcome } from '@/components/auth/Redirects';
 import { FillSheet } from '@/components/fill/FillSheet';
 import { useProfileStore, useTokenStore } from '@/lib/stores/session';
+import { WinWatcher } from '@/components/ads/WinWatcher';
+import { NotificationBridge } from '@/components/notifications/NotificationBridge';
+import { TermsGate } from '@/components/independence/TermsGate';
 
 /** Guards every route in this group, so a new screen cannot be left open by omission. */
 export default function SignedInLayout() {
@@ -18,6 +21,9 @@ export default function SignedInLayout() {
     <BottomSheetModalProvider>
       <Stack screenOptions={{ headerShown: false }} />
       <FillSheet />
+      <WinWatcher />
+      <NotificationBridge />
+      <TermsGate />
     </BottomSheetModalProvider>
   );
 }

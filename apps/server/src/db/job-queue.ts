@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 import type { Transaction } from './database';
+import type { MailMessage } from '../ports';
 
 export interface JobPayloads {
   runDueJobs: unknown;
   deliverNotification: { notificationId: string; afterUserId: string | null };
+  sendMail: MailMessage;
   sendPushBatch: { notificationId: string; userIds: string[] };
 }
 

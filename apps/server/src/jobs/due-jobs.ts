@@ -1,9 +1,18 @@
 import type { AppContext } from '../context';
 import { deleteExpiredCredentials } from '../features/auth/cleanup';
 import { deleteUnusedMedia } from '../features/media/cleanup';
+import { closeDueDays } from '../features/ranking/close-days';
+import { selectDueMonthlyWinners } from '../features/board/monthly-winners';
+import { advanceCampaignStatuses } from '../features/campaigns/status-job';
 
 /** Each job is idempotent, safe to run from several processes at once, and cheap when nothing is due. */
-const DUE_JOBS: ((context: AppContext) => Promise<void>)[] = [deleteExpiredCredentials, deleteUnusedMedia];
+const DUE_JOBS: ((context: AppContext) => Promise<void>)[] = [
+  closeDueDays,
+  selectDueMonthlyWinners,
+  advanceCampaignStatuses,
+  deleteExpiredCredentials,
+  deleteUnusedMedia,
+];
 
 /** Runs everything that is due by `context.clock`. One failing job does not block the others. */
 export async function runDueJobs(context: AppContext): Promise<void> {

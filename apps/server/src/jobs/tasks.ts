@@ -10,6 +10,7 @@ export function createTasks(context: AppContext): Tasks {
   return {
     runDueJobs: () => runDueJobs(context),
     deliverNotification: (payload) => deliverNotification(context, payload),
+    sendMail: (message) => context.mail.send(message),
     sendPushBatch: (payload) => sendPushBatch(context, payload),
   };
 }

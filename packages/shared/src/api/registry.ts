@@ -8,6 +8,19 @@ import { missionEndpoints } from './endpoints/missions';
 import { notificationEndpoints } from './endpoints/notifications';
 import { profileEndpoints } from './endpoints/profile';
 import { systemEndpoints } from './endpoints/system';
+import { pointEndpoints } from './endpoints/points';
+import { roundEndpoints } from './endpoints/rounds';
+import { campaignEndpoints } from './endpoints/campaigns';
+import { targetEndpoints } from './endpoints/targets';
+import { rankingEndpoints } from './endpoints/ranking';
+import { policyEndpoints } from './endpoints/policy';
+import { rightsEndpoints } from './endpoints/rights';
+import { boardEndpoints } from './endpoints/board';
+import { moderationEndpoints } from './endpoints/moderation';
+import { accountEndpoints } from './endpoints/account';
+import { inquiryEndpoints } from './endpoints/inquiries';
+import { noticeEndpoints } from './endpoints/notices';
+import { adminEndpoints } from './endpoints/admin';
 
 export const endpoints = {
   ...artistEndpoints,
@@ -19,6 +32,19 @@ export const endpoints = {
   ...missionEndpoints,
   ...notificationEndpoints,
   ...profileEndpoints,
+  ...pointEndpoints,
+  ...roundEndpoints,
+  ...campaignEndpoints,
+  ...targetEndpoints,
+  ...rankingEndpoints,
+  ...policyEndpoints,
+  ...rightsEndpoints,
+  ...boardEndpoints,
+  ...moderationEndpoints,
+  ...accountEndpoints,
+  ...inquiryEndpoints,
+  ...noticeEndpoints,
+  ...adminEndpoints,
   ...systemEndpoints,
 };
 

@@ -8,6 +8,19 @@ import { gaugeCopy } from './areas/gauge';
 import { inputErrors } from './areas/input';
 import { mediaCopy, mediaErrors } from './areas/media';
 import { missionCopy, missionErrors } from './areas/missions';
+import { pointCopy, pointErrors } from './areas/points';
+import { roundCopy, roundErrors } from './areas/rounds';
+import { campaignCopy, campaignErrors } from './areas/campaigns';
+import { targetCopy, targetErrors } from './areas/targets';
+import { rankingCopy, rankingErrors } from './areas/ranking';
+import { policyCopy, policyErrors } from './areas/policy';
+import { rightsCopy, rightsErrors } from './areas/rights';
+import { boardCopy, boardErrors } from './areas/board';
+import { moderationCopy, moderationErrors } from './areas/moderation';
+import { accountCopy, accountErrors } from './areas/account';
+import { inquiryCopy, inquiryErrors } from './areas/inquiries';
+import { noticeCopy, noticeErrors } from './areas/notices';
+import { notificationCopy, notificationErrors } from './areas/notifications';
 
 const errors = {
   ...artistErrors,
@@ -17,6 +30,19 @@ const errors = {
   ...fillErrors,
   ...inputErrors,
   ...mediaErrors,
+  ...pointErrors,
+  ...roundErrors,
+  ...campaignErrors,
+  ...targetErrors,
+  ...rankingErrors,
+  ...policyErrors,
+  ...rightsErrors,
+  ...boardErrors,
+  ...moderationErrors,
+  ...accountErrors,
+  ...inquiryErrors,
+  ...noticeErrors,
+  ...notificationErrors,
   ...missionErrors,
 };
 
@@ -30,6 +56,19 @@ export const catalog = {
   fill: fillCopy,
   gauge: gaugeCopy,
   media: mediaCopy,
+  points: pointCopy,
+  rounds: roundCopy,
+  campaigns: campaignCopy,
+  targets: targetCopy,
+  ranking: rankingCopy,
+  policy: policyCopy,
+  rights: rightsCopy,
+  board: boardCopy,
+  moderation: moderationCopy,
+  account: accountCopy,
+  inquiries: inquiryCopy,
+  notices: noticeCopy,
+  notifications: notificationCopy,
   missions: missionCopy,
 };
 

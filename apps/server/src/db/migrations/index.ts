@@ -8,6 +8,9 @@ import { missionsSchema } from './050-missions';
 import { campaignsSchema } from './060-campaigns';
 import { notificationsSchema } from './070-notifications';
 import { operatorLogSchema } from './080-operator-log';
+import { boardSchema } from './090-board';
+import { supportSchema } from './100-support';
+import { rightsSchema } from './110-rights';
 
 function createMigration(statements: string): Migration {
   return {
@@ -28,4 +31,7 @@ export const migrations: Record<string, Migration> = {
   '060-campaigns': createMigration(campaignsSchema),
   '070-notifications': createMigration(notificationsSchema),
   '080-operator-log': createMigration(operatorLogSchema),
+  '090-board': createMigration(boardSchema),
+  '100-support': createMigration(supportSchema),
+  '110-rights': createMigration(rightsSchema),
 };

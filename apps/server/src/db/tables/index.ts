@@ -7,6 +7,9 @@ import type { MissionTables } from './missions';
 import type { NotificationTables } from './notifications';
 import type { OperatorLogTables } from './operator-log';
 import type { RankingTables } from './ranking';
+import type { BoardTables } from './board';
+import type { SupportTables } from './support';
+import type { RightsTables } from './rights';
 
 export interface Tables
   extends
@@ -18,4 +21,7 @@ export interface Tables
     MissionTables,
     NotificationTables,
     OperatorLogTables,
+    BoardTables,
+    SupportTables,
+    RightsTables,
     RankingTables {}

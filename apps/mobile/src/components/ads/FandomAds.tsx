@@ -1,0 +1,1 @@
+export const FandomAds: (props: { artistId: string }) => null = () => null;

@@ -1,0 +1,3 @@
+export const HiddenArtistNotice: (props: {
+  artist: { id: string; name: string; hiddenReason: string | null };
+}) => null = () => null;

@@ -1,0 +1,4 @@
+export const RightsRequestRow: (props: {
+  subjectType: 'artist' | 'campaign' | 'photo';
+  subjectId: string;
+}) => null = () => null;

@@ -1,0 +1,1 @@
+export const MissionsLeftRow: () => null = () => null;

@@ -1,0 +1,1 @@
+export const NotificationBridge: () => null = () => null;

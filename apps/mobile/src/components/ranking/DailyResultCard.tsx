@@ -1,0 +1,1 @@
+export const DailyResultCard: (props: { artistId: string }) => null = () => null;

@@ -1,0 +1,1 @@
+export const FandomTiles: (props: { artistId: string }) => null = () => null;

@@ -1,0 +1,1 @@
+export const RankPreviewRows: (props: { artistId: string; amount: number }) => null = () => null;

@@ -1,0 +1,1 @@
+export const supportSchema = `select 1`;

@@ -1,0 +1,3 @@
+import type { AppContext } from '../../context';
+
+export const selectDueMonthlyWinners: (context: AppContext) => Promise<void> = () => Promise.resolve();

@@ -1,0 +1,3 @@
+import type { AppContext } from '../../context';
+
+export const closeDueDays: (context: AppContext) => Promise<void> = () => Promise.resolve();

@@ -1,0 +1,3 @@
+import type { SeedState } from './state';
+
+export const seedBoard: (state: SeedState) => Promise<void> = () => Promise.resolve();

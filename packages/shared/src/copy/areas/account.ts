@@ -1,0 +1,5 @@
+import type { Messages } from '../language';
+
+export const accountCopy = {} satisfies Messages;
+
+export const accountErrors = {} satisfies Messages;

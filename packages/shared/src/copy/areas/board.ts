@@ -1,0 +1,5 @@
+import type { Messages } from '../language';
+
+export const boardCopy = {} satisfies Messages;
+
+export const boardErrors = {} satisfies Messages;

@@ -1,0 +1,5 @@
+import type { Messages } from '../language';
+
+export const moderationCopy = {} satisfies Messages;
+
+export const moderationErrors = {} satisfies Messages;

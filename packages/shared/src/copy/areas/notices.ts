@@ -1,0 +1,5 @@
+import type { Messages } from '../language';
+
+export const noticeCopy = {} satisfies Messages;
+
+export const noticeErrors = {} satisfies Messages;

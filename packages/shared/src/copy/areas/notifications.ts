@@ -1,0 +1,5 @@
+import type { Messages } from '../language';
+
+export const notificationCopy = {} satisfies Messages;
+
+export const notificationErrors = {} satisfies Messages;

@@ -1,0 +1,5 @@
+import type { Messages } from '../language';
+
+export const pointCopy = {} satisfies Messages;
+
+export const pointErrors = {} satisfies Messages;

@@ -1,0 +1,5 @@
+import type { Messages } from '../language';
+
+export const policyCopy = {} satisfies Messages;
+
+export const policyErrors = {} satisfies Messages;

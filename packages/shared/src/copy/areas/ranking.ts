@@ -1,0 +1,5 @@
+import type { Messages } from '../language';
+
+export const rankingCopy = {} satisfies Messages;
+
+export const rankingErrors = {} satisfies Messages;

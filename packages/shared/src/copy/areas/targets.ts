@@ -1,0 +1,5 @@
+import type { Messages } from '../language';
+
+export const targetCopy = {} satisfies Messages;
+
+export const targetErrors = {} satisfies Messages;

@@ -1,0 +1,3 @@
+import type { ApiClient } from '../api/client';
+
+export const createNoticeQueries: (api: ApiClient) => object = () => ({});

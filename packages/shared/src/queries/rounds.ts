@@ -1,0 +1,3 @@
+import type { ApiClient } from '../api/client';
+
+export const createRoundQueries: (api: ApiClient) => object = () => ({});
