@@ -14,6 +14,8 @@ export interface ArtistTables {
   artists: ArtistDetailColumns & {
     id: string;
     aliases: Generated<string[]>;
+    /** The `toNameKey` of `name`, `group` and each alias. No nickname may have one of these keys. */
+    nameKeys: Generated<string[]>;
     profilePhotoId: string | null;
     /** The thumbnail URL of `profilePhotoId`. */
     imageUrl: string | null;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createFieldError } from '@cheerline/shared/api';
 import type { DayKey } from '@cheerline/shared/rules/calendar';
+import { toNameKey } from '@cheerline/shared/rules/impersonation';
 import { foldCaseAndWidth } from '@cheerline/shared/rules/text';
 import type { Transaction } from '../../db/database';
 import { isConstraintViolation } from '../../db/errors';
@@ -23,33 +24,34 @@ export function buildIdentityKey({ name, group }: Pick<ArtistDetails, 'name' | '
     .slice(0, MAX_IDENTITY_KEY_LENGTH);
 }
 
+/** Returns the `artists` columns for `details`, including the keys that are derived from them. */
+export function buildDetailColumns({ name, group, debutDate, aliases = [] }: ArtistDetails) {
+  return {
+    name,
+    group,
+    debutDate,
+    aliases,
+    identityKey: buildIdentityKey({ name, group }),
+    nameKeys: [name, group, ...aliases].filter((value) => value !== null).map(toNameKey),
+  };
+}
+
+/** Rethrows `error`, as a field error when another artist has the same name, group and debut date. */
+export function rethrowIdentityConflict(error: unknown): never {
+  throw isConstraintViolation(error, 'artists_identity_unique')
+    ? createFieldError(409, 'name', 'artistAlreadyListed')
+    : error;
+}
+
 /** Creates an artist with round 1 open, and returns its id. */
-export async function createArtist(
-  trx: Transaction,
-  { name, group, debutDate, aliases }: ArtistDetails,
-  now: Date,
-): Promise<string> {
+export async function createArtist(trx: Transaction, details: ArtistDetails, now: Date): Promise<string> {
   const artistId = randomUUID();
   const gaugeId = randomUUID();
-  try {
-    await trx
-      .insertInto('artists')
-      .values({
-        id: artistId,
-        name,
-        group,
-        debutDate,
-        aliases,
-        identityKey: buildIdentityKey({ name, group }),
-        currentGaugeId: gaugeId,
-        createdAt: now,
-      })
-      .execute();
-  } catch (error) {
-    throw isConstraintViolation(error, 'artists_identity_unique')
-      ? createFieldError(409, 'name', 'artistAlreadyListed')
-      : error;
-  }
+  await trx
+    .insertInto('artists')
+    .values({ ...buildDetailColumns(details), id: artistId, currentGaugeId: gaugeId, createdAt: now })
+    .execute()
+    .catch(rethrowIdentityConflict);
   await openFirstRound(trx, { artistId, gaugeId, now });
   return artistId;
 }
