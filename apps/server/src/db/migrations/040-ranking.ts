@@ -6,11 +6,12 @@ create table daily_fandoms (
   fan_count integer not null default 0 check (fan_count between 0 and points),
   new_fans integer not null default 0 check (new_fans >= 0),
   rank integer check (rank is null or (rank >= 1 and points > 0)),
+  previous_rank integer check (previous_rank is null or (previous_rank >= 1 and rank is not null)),
   new_fan_bonus_given boolean not null default false,
-  rank_bonus_given boolean not null default false check (not rank_bonus_given or rank is not null),
+  rank_bonus_given boolean not null default false check (not rank_bonus_given or (rank < previous_rank) is true),
   primary key (artist_id, day_key)
 ) with (fillfactor = 70);
-create index on daily_fandoms (day_key);
+create index on daily_fandoms (day_key, rank, artist_id);
 
 create table daily_fan_fills (
   user_id uuid not null,
@@ -22,6 +23,28 @@ create table daily_fan_fills (
 
 create table closed_days (
   day_key date primary key,
-  closed_at timestamptz not null
+  closed_at timestamptz not null,
+  minimum_fan_count integer not null default 0,
+  minimum_points integer not null default 0,
+  fandom_count integer not null default 0,
+  fan_points bigint not null default 0,
+  bonus_count integer not null default 0 check (bonus_count between 0 and fandom_count),
+  ad_equivalent double precision not null default 0,
+  completed_round_count integer not null default 0
+);
+create index on artists (created_at);
+
+create table rank_bonus_totals (
+  artist_id uuid references artists,
+  bonus_count integer not null check (bonus_count > 0),
+  ad_equivalent double precision not null,
+  completed_round_count integer not null,
+  unique nulls not distinct (artist_id)
+);
+
+create table rank_bonus_minimums (
+  effective_day date primary key,
+  fan_count integer not null check (fan_count >= 0),
+  points integer not null check (points >= 0)
 );
 `;

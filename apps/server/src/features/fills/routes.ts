@@ -2,6 +2,7 @@ import type { fillEndpoints } from '@cheerline/shared/api/endpoints/fills';
 import type { AppContext } from '../../context';
 import type { Handlers } from '../../http/handlers';
 import type { RequestLimiter } from '../auth/request-limiter';
+import { invalidateLiveRanking } from '../ranking/live-ranking';
 import { createFillLanes } from './fill-lanes';
 import { resolveFill } from './fill-records';
 
@@ -11,8 +12,11 @@ export function createFillHandlers(
 ): Handlers<typeof fillEndpoints> {
   const submitFill = createFillLanes(context, limiter);
   return {
-    fillGauge: ({ tokenHash, headers, body }) =>
-      submitFill({ tokenHash, idempotencyKey: headers['idempotency-key'], ...body }),
+    fillGauge: async ({ tokenHash, headers, body }) => {
+      const receipt = await submitFill({ tokenHash, idempotencyKey: headers['idempotency-key'], ...body });
+      invalidateLiveRanking(context, body.artistId);
+      return receipt;
+    },
     resolveFill: async ({ user, params }) => ({
       receipt: await resolveFill(context, { userId: user.id, ...params }),
     }),

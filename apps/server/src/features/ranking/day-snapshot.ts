@@ -1,0 +1,71 @@
+import { addDays, type DayKey } from '@cheerline/shared/rules/calendar';
+import { rankFandom, sortFandoms, type BonusMinimum, type FandomDay } from '@cheerline/shared/rules/ranking';
+import { sql } from 'kysely';
+import type { Database } from '../../db/database';
+import { getBonusMinimum } from './bonus-minimum';
+import { findLastClosedDay } from './open-day';
+
+export interface FandomTotals {
+  artistId: string;
+  name: string;
+  imageUrl: string | null;
+  points: number;
+  fanCount: number;
+}
+
+/** Everything that decides the ranks and bonuses of an unclosed day. */
+export interface DaySnapshot {
+  dayKey: DayKey;
+  /** Active artists that have points, best first. */
+  fandoms: FandomTotals[];
+  previousRankByArtist: Map<string, number | null>;
+  minimum: BonusMinimum | null;
+}
+
+function selectFandomTotals(db: Database, dayKey: DayKey) {
+  return db
+    .selectFrom('dailyFandoms')
+    .innerJoin('artists', 'artists.id', 'artistId')
+    .select(['artistId', 'name', 'imageUrl', 'points', 'dailyFandoms.fanCount'])
+    .where('dayKey', '=', dayKey)
+    .where('status', '=', 'active');
+}
+
+/** Returns the stored ranks of a closed day, or the ranks that an unclosed day would close with. */
+async function listRanks(db: Database, dayKey: DayKey): Promise<{ artistId: string; rank: number | null }[]> {
+  const lastClosedDay = await findLastClosedDay(db);
+  if (lastClosedDay !== null && dayKey <= lastClosedDay)
+    return db.selectFrom('dailyFandoms').select(['artistId', 'rank']).where('dayKey', '=', dayKey).execute();
+  const fandoms = sortFandoms(await selectFandomTotals(db, dayKey).execute());
+  return fandoms.map((fandom) => rankFandom(fandoms, fandom));
+}
+
+export async function loadDaySnapshot(db: Database, dayKey: DayKey): Promise<DaySnapshot> {
+  const previousRanks = await listRanks(db, addDays(dayKey, -1));
+  return {
+    dayKey,
+    previousRankByArtist: new Map(previousRanks.map(({ artistId, rank }) => [artistId, rank])),
+    minimum: await getBonusMinimum(db, dayKey),
+    fandoms: sortFandoms(await selectFandomTotals(db, dayKey).execute()),
+  };
+}
+
+/** Returns a copy of `snapshot` in which only the totals of `artistIds` are read again. */
+export async function reloadFandoms(
+  db: Database,
+  snapshot: DaySnapshot,
+  artistIds: Set<string>,
+): Promise<DaySnapshot> {
+  const reloadedFandoms = await selectFandomTotals(db, snapshot.dayKey)
+    .where('artistId', '=', sql<string>`any(${[...artistIds]}::uuid[])`)
+    .execute();
+  const otherFandoms = snapshot.fandoms.filter((fandom) => !artistIds.has(fandom.artistId));
+  return { ...snapshot, fandoms: sortFandoms([...otherFandoms, ...reloadedFandoms]) };
+}
+
+export function toFandomDay(
+  snapshot: DaySnapshot,
+  { artistId, points, fanCount }: Pick<FandomTotals, 'artistId' | 'points' | 'fanCount'>,
+): FandomDay {
+  return { points, fanCount, previousRank: snapshot.previousRankByArtist.get(artistId) ?? null };
+}
