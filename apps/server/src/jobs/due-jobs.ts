@@ -2,6 +2,7 @@ import type { AppContext } from '../context';
 import { deleteExpiredCredentials } from '../features/auth/cleanup';
 import { deleteUnusedMedia } from '../features/media/cleanup';
 import { closeDueDays } from '../features/ranking/close-days';
+import { deleteExpiredPickChanges } from '../features/board/list-photos';
 import { selectDueMonthlyWinners } from '../features/board/monthly-winners';
 import { advanceCampaignStatuses } from '../features/campaigns/status-job';
 
@@ -11,6 +12,7 @@ const DUE_JOBS: ((context: AppContext) => Promise<void>)[] = [
   selectDueMonthlyWinners,
   advanceCampaignStatuses,
   deleteExpiredCredentials,
+  deleteExpiredPickChanges,
   deleteUnusedMedia,
 ];
 
