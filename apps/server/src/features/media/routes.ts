@@ -5,7 +5,7 @@ import type { FastifyError, FastifyRequest } from 'fastify';
 import type { AppContext } from '../../context';
 import type { Handlers } from '../../http/handlers';
 import { readMediaFile } from './read-file';
-import { storeUpload } from './upload';
+import { authorizeUpload, storeUpload } from './upload';
 
 /** Streams the upload to a temporary file, which the multipart plugin removes after the response. */
 async function saveUploadedFile(request: FastifyRequest): Promise<string> {
@@ -22,7 +22,7 @@ async function saveUploadedFile(request: FastifyRequest): Promise<string> {
 export function createMediaHandlers(context: AppContext): Handlers<typeof mediaEndpoints> {
   return {
     uploadMedia: async ({ user, query: { purpose }, request }) => {
-      if (purpose === 'campaign' && user.role !== 'operator') throw new ApiError(403, 'operatorOnly');
+      await authorizeUpload(context, user, purpose);
       return storeUpload(context, { owner: user, purpose, source: await saveUploadedFile(request) });
     },
     getMediaFile: async ({ user, params, reply }) => {

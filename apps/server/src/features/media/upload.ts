@@ -1,21 +1,47 @@
 import { randomUUID } from 'node:crypto';
-import { toDayKey } from '@cheerline/shared/rules/calendar';
+import { ApiError } from '@cheerline/shared/api';
+import { getDayEnd, toDayKey } from '@cheerline/shared/rules/calendar';
 import { MAX_UPLOADS_PER_DAY } from '@cheerline/shared/rules/limits';
 import { MAX_IMAGE_SIDE, type MediaPurpose } from '@cheerline/shared/rules/media';
-import { millisecondsInDay } from 'date-fns/constants';
 import type { AppContext } from '../../context';
-import { consumeQuota } from '../auth/quotas';
+import { consumeQuota, findQuotaError, type QuotaUse } from '../auth/quotas';
 import type { SessionUser } from '../auth/sessions';
 import { encodeImage } from './encode-image';
 import { buildFileNames, buildMediaUrl } from './file-names';
-
-const UPLOAD_QUOTA = { name: 'upload', limit: MAX_UPLOADS_PER_DAY, windowMs: millisecondsInDay };
 
 interface Upload {
   owner: Pick<SessionUser, 'id' | 'role'>;
   purpose: MediaPurpose;
   /** A file path, or the file's content. */
   source: string | Buffer;
+}
+
+/** Every use expires at midnight KST, which makes the sliding quota a daily one. */
+function buildQuotaUse(ownerId: string, now: Date): QuotaUse {
+  const windowMs = getDayEnd(toDayKey(now)).getTime() - now.getTime();
+  return {
+    quota: { name: 'upload', limit: MAX_UPLOADS_PER_DAY, windowMs },
+    subject: `upload:${ownerId}`,
+    now,
+  };
+}
+
+/** Refuses an upload before its file is received and decoded. */
+export async function authorizeUpload(
+  { db, clock }: AppContext,
+  user: SessionUser,
+  purpose: MediaPurpose,
+): Promise<void> {
+  // A suspended fan appeals through an inquiry.
+  if (user.suspensionReason !== null && purpose !== 'inquiry')
+    throw new ApiError(403, 'accountSuspended', { reason: user.suspensionReason });
+  if (user.role === 'operator') return;
+  if (purpose === 'campaign') throw new ApiError(403, 'operatorOnly');
+
+  const quotaError = await db
+    .transaction()
+    .execute((trx) => findQuotaError(trx, buildQuotaUse(user.id, clock.now()), 'tooManyUploads'));
+  if (quotaError) throw quotaError;
 }
 
 export async function storeUpload({ db, clock, media }: AppContext, { owner, purpose, source }: Upload) {
@@ -25,13 +51,7 @@ export async function storeUpload({ db, clock, media }: AppContext, { owner, pur
 
   // The row is written first, so that the cleanup job finds the files of an interrupted upload.
   await db.transaction().execute(async (trx) => {
-    if (owner.role !== 'operator') {
-      await consumeQuota(
-        trx,
-        { quota: UPLOAD_QUOTA, subject: `${owner.id}:${toDayKey(now)}`, now },
-        'tooManyUploads',
-      );
-    }
+    if (owner.role !== 'operator') await consumeQuota(trx, buildQuotaUse(owner.id, now), 'tooManyUploads');
     await trx
       .insertInto('media')
       .values({ id, ownerId: owner.id, purpose, width, height, createdAt: now })

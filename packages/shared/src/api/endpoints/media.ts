@@ -11,6 +11,7 @@ export const mediaEndpoints = defineEndpoints({
     path: '/media',
     summary: 'Stores the multipart image `file` as an upright JPEG without metadata, and returns its path',
     access: 'fan',
+    allowsSuspended: true,
     query: z.object({ purpose: z.enum(MEDIA_PURPOSES).default('photo') }),
     isMultipart: true,
     response: z.object({ url: z.string(), width: z.int(), height: z.int() }),
