@@ -4,13 +4,11 @@ import { deleteUnusedMedia } from '../features/media/cleanup';
 import { closeDueDays } from '../features/ranking/close-days';
 import { deleteExpiredPickChanges } from '../features/board/list-photos';
 import { selectDueMonthlyWinners } from '../features/board/monthly-winners';
-import { advanceCampaignStatuses } from '../features/campaigns/status-job';
 
 /** Each job is idempotent, safe to run from several processes at once, and cheap when nothing is due. */
 const DUE_JOBS: ((context: AppContext) => Promise<void>)[] = [
   closeDueDays,
   selectDueMonthlyWinners,
-  advanceCampaignStatuses,
   deleteExpiredCredentials,
   deleteExpiredPickChanges,
   deleteUnusedMedia,

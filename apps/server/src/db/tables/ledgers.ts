@@ -27,8 +27,8 @@ export interface LedgerTables {
     openedAt: Date;
     completedAt: Date | null;
   };
-  /** Targets for rounds that are not yet open. The row with a null `artistId` is the default. */
-  gaugeTargets: { artistId: string | null; target: number; reason: string };
+  /** Targets for rounds that are not yet open. A null `artistId` is the default; a null `target` follows it. */
+  gaugeTargets: { artistId: string | null; target: number | null; reason: string };
   gaugeEntries: {
     id: Generated<number>;
     gaugeId: string;
