@@ -139,9 +139,7 @@ test('a bonus that completes a round wins its ad', async ({ server }) => {
   const { artistId } = await createRisingFandom(server, 994_900);
   await server.advanceTo(SECOND_MIDNIGHT);
   expect(await server.getJson(`/gauge/${artistId}`)).toMatchObject({ round: 2, filled: 15_000 });
-  expect(await server.db.selectFrom('campaigns').select(['artistId', 'status']).execute()).toEqual([
-    { artistId, status: 'pending' },
-  ]);
+  expect((await server.getJson('/campaigns')).items).toMatchObject([{ artistId, status: 'pending' }]);
 });
 
 test('a bonus counts toward the rank of neither day', async ({ server }) => {

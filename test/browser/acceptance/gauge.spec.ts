@@ -20,6 +20,6 @@ test('acceptance 6: 300P at 999,900 completes the round and opens the next at 20
   await submitFill(page, 300);
 
   await expect(getVisibleText(page, 'Round 1 complete').first()).toBeVisible();
-  expect(await server.db.selectFrom('campaigns').select('status').execute()).toEqual([{ status: 'pending' }]);
+  expect((await server.getJson('/campaigns')).items).toMatchObject([{ status: 'pending' }]);
   expect(await server.getJson(`/gauge/${artistId}`)).toMatchObject({ round: 2, filled: 200 });
 });
