@@ -7,6 +7,7 @@ import { MAX_IMAGE_BYTES, MAX_JSON_BODY_BYTES } from '@cheerline/shared/rules/li
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { AppContext } from './context';
 import { createRequestLimiters } from './features/auth/request-limiter';
+import { createGaugeBroadcaster } from './features/gauge/broadcaster';
 import { registerErrorHandlers } from './http/error-handler';
 import { registerOpenApi } from './http/openapi';
 import { registerEndpoints } from './http/register-endpoints';
@@ -58,6 +59,16 @@ export async function buildApp(context: AppContext): Promise<FastifyInstance> {
   }
   await registerOpenApi(app);
   const limiters = createRequestLimiters(context.clock);
-  registerEndpoints(app, { context, limiters, handlers: createHandlers(context, limiters) });
+  const gaugeBroadcaster = createGaugeBroadcaster(context);
+  // The server waits for open responses when it closes, and a gauge stream never ends by itself.
+  app.addHook('preClose', (done) => {
+    gaugeBroadcaster.close();
+    done();
+  });
+  registerEndpoints(app, {
+    context,
+    limiters,
+    handlers: createHandlers(context, limiters, gaugeBroadcaster),
+  });
   return app;
 }

@@ -5,6 +5,7 @@ import { createArtistHandlers } from './features/artists/routes';
 import type { RequestLimiters } from './features/auth/request-limiter';
 import { createAuthHandlers } from './features/auth/routes';
 import { createFillHandlers } from './features/fills/routes';
+import type { GaugeBroadcaster } from './features/gauge/broadcaster';
 import { createGaugeHandlers, createGaugeLinkPreviews } from './features/gauge/routes';
 import { createMediaHandlers } from './features/media/routes';
 import { createMissionHandlers } from './features/missions/routes';
@@ -27,13 +28,17 @@ import { createInquiryHandlers } from './features/inquiries/routes';
 import { createNoticeHandlers } from './features/notices/routes';
 import { createAdminHandlers } from './features/admin/routes';
 
-export function createHandlers(context: AppContext, limiters: RequestLimiters): Handlers<Endpoints> {
+export function createHandlers(
+  context: AppContext,
+  limiters: RequestLimiters,
+  gaugeBroadcaster: GaugeBroadcaster,
+): Handlers<Endpoints> {
   return {
     ...createArtistHandlers(context),
     ...createArtistRequestHandlers(context),
     ...createAuthHandlers(context),
     ...createFillHandlers(context, limiters.account),
-    ...createGaugeHandlers(context),
+    ...createGaugeHandlers(context, gaugeBroadcaster),
     ...createMediaHandlers(context),
     ...createMissionHandlers(context),
     ...createNotificationHandlers(context),

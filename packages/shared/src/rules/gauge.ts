@@ -41,3 +41,14 @@ export function allocateToRounds(openGauge: GaugeProgress, amount: number, nextT
 export function calculatePercent({ filled, target }: Pick<GaugeProgress, 'filled' | 'target'>): number {
   return Math.floor((filled * 1000) / target) / 10;
 }
+
+/** A gauge only moves forward, so its round and filled amount order any two readings of it. */
+export function isGaugeAhead(gauge: GaugeProgress, otherGauge: GaugeProgress): boolean {
+  return gauge.round === otherGauge.round ? gauge.filled > otherGauge.filled : gauge.round > otherGauge.round;
+}
+
+/** Returns `gauge` moved forward to `progress`, or `gauge` itself when `progress` is not ahead of it. */
+export function advanceGauge<Gauge extends GaugeProgress>(gauge: Gauge, progress: GaugeProgress): Gauge {
+  const { round, target, filled } = progress;
+  return isGaugeAhead(progress, gauge) ? { ...gauge, round, target, filled } : gauge;
+}

@@ -1,14 +1,41 @@
+import type { OutgoingHttpHeaders } from 'node:http';
 import type { gaugeEndpoints } from '@cheerline/shared/api/endpoints/gauge';
-import type { AppContext } from '../../context';
-import type { Handlers } from '../../http/handlers';
 import { calculatePercent } from '@cheerline/shared/rules/gauge';
+import type { FastifyReply } from 'fastify';
+import type { AppContext } from '../../context';
+import { createNotFoundError } from '../../db/not-found';
+import type { Handlers } from '../../http/handlers';
 import type { LinkPreviews } from '../../http/link-preview';
 import { getArtist } from '../artists/artists';
-import { getGauge } from './gauge';
+import type { GaugeBroadcaster } from './broadcaster';
+import { getGauge, readProgressByArtist } from './gauge';
 
-export function createGaugeHandlers(context: AppContext): Handlers<typeof gaugeEndpoints> {
+/** Takes the response over from Fastify, so that an event costs one socket write and no stream pipeline. */
+function openEventStream(reply: FastifyReply) {
+  reply.hijack();
+  return reply.raw.writeHead(200, {
+    // Includes the CORS and security headers.
+    ...(reply.getHeaders() as OutgoingHttpHeaders),
+    'content-type': 'text/event-stream',
+    'cache-control': 'no-store, no-transform',
+    // Disables response buffering in nginx.
+    'x-accel-buffering': 'no',
+  });
+}
+
+export function createGaugeHandlers(
+  context: AppContext,
+  broadcaster: GaugeBroadcaster,
+): Handlers<typeof gaugeEndpoints> {
   return {
     getGauge: ({ params }) => getGauge(context, params.artistId),
+    streamGauge: async ({ params: { artistId }, request, reply }) => {
+      const progress = (await readProgressByArtist(context.db, [artistId])).get(artistId);
+      if (!progress) throw createNotFoundError();
+      // Fastify routes HEAD to this handler too, and a HEAD response has no body to stream.
+      if (request.method === 'HEAD') return reply.type('text/event-stream').send();
+      broadcaster.addWatcher(artistId, progress, () => openEventStream(reply));
+    },
   };
 }
 

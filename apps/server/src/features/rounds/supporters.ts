@@ -1,0 +1,45 @@
+import type { Supporter, TopSupporter } from '@cheerline/shared/api/endpoints/rounds';
+import { sql } from 'kysely';
+import type { Database } from '../../db/database';
+
+const TOP_SUPPORTER_COUNT = 10;
+
+/** Selects the fan in `userIdColumn`. An anonymous fan is null, since even an id would identify them. */
+export function selectSupporter(userIdColumn: string) {
+  return sql<Supporter>`(
+    select json_build_object('id', id, 'name', nickname, 'imageUrl', photo_url) from users
+    where users.id = ${sql.ref(userIdColumn)} and not is_anonymous and not deleted
+  )`.as('supporter');
+}
+
+/** Equal amounts share a rank. */
+export async function listTopSupporters(
+  db: Database,
+  gaugeId: string,
+  viewerId: string,
+): Promise<TopSupporter[]> {
+  const rows = await db
+    .selectFrom('gaugeSupporters')
+    .select(['userId', 'amount', selectSupporter('gaugeSupporters.userId')])
+    .where('gaugeId', '=', gaugeId)
+    .orderBy('amount', 'desc')
+    .orderBy('userId')
+    .limit(TOP_SUPPORTER_COUNT)
+    .execute();
+  return rows.map(({ userId, amount, supporter }) => ({
+    rank: 1 + rows.findIndex((row) => row.amount === amount),
+    amount,
+    supporter,
+    isOwn: userId === viewerId,
+  }));
+}
+
+export async function getSupporterAmount(db: Database, gaugeId: string, userId: string): Promise<number> {
+  const row = await db
+    .selectFrom('gaugeSupporters')
+    .select('amount')
+    .where('userId', '=', userId)
+    .where('gaugeId', '=', gaugeId)
+    .executeTakeFirst();
+  return row?.amount ?? 0;
+}
