@@ -1,3 +1,11 @@
 import type { ApiClient } from '../api/client';
+import { createPagedQueryOptions } from './paged-query';
 
-export const createPointQueries: (api: ApiClient) => object = () => ({});
+export function createPointQueries(api: ApiClient) {
+  return {
+    listTransactions: () =>
+      createPagedQueryOptions(['points', 'transactions'], (cursor) =>
+        api.listPointTransactions({ query: { cursor } }),
+      ),
+  };
+}

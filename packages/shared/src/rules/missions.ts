@@ -14,3 +14,7 @@ export const ROULETTE_PRIZES = [
 
 export const DEFEND_FILL_THRESHOLD = 100;
 export const DEFEND_POINTS = 30;
+
+/** In the order in which the app offers them. */
+export const MISSION_KINDS = ['attendance', 'fortune', 'compat', 'roulette', 'defend'] as const;
+export type MissionKind = (typeof MISSION_KINDS)[number];

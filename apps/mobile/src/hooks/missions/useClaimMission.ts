@@ -7,7 +7,7 @@ import { playSuccessHaptic } from '@/lib/device/haptics';
 
 export function useClaimMission(kind: 'attendance') {
   return useMutation({
-    mutationFn: () => api.claimMission({ params: { kind } }),
+    mutationFn: () => api.claimMission({ params: { kind }, body: {} }),
     onSuccess: (claim) => {
       playSuccessHaptic();
       setBalance(claim.balance);

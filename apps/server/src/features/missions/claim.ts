@@ -1,27 +1,30 @@
 import { ApiError } from '@cheerline/shared/api';
 import { toDayKey } from '@cheerline/shared/rules/calendar';
+import type { MissionKind } from '@cheerline/shared/rules/missions';
 import type { AppContext } from '../../context';
 import { applyPointChanges } from '../points/apply-point-changes';
 import { canEarnPoints } from '../points/earning';
 import { lockUser } from '../profile/lock-user';
-import { decideAttendance } from './attendance';
+import { decideClaim } from './decide-claim';
+import { getMissionLog, upsertMissionLog } from './mission-log';
 import { getMissionStatus } from './status';
 
-const MISSION_RULES = { attendance: decideAttendance };
-
-export function claimMission({ db, clock }: AppContext, userId: string, kind: keyof typeof MISSION_RULES) {
+export function claimMission(
+  { db, clock }: AppContext,
+  userId: string,
+  kind: MissionKind,
+  spinIndex?: number,
+) {
   return db.transaction().execute(async (trx) => {
     const user = await lockUser(trx, userId);
     const now = clock.now();
     const dayKey = toDayKey(now);
     if (!canEarnPoints(user, dayKey)) throw new ApiError(409, 'rejoinedToday');
 
-    const { logUpdate, rewards } = MISSION_RULES[kind](await getMissionStatus(trx, userId, dayKey));
-    await trx
-      .insertInto('missionLogs')
-      .values({ ...logUpdate, userId, dayKey })
-      .onConflict((conflict) => conflict.columns(['userId', 'dayKey']).doUpdateSet(logUpdate))
-      .execute();
+    const log = await getMissionLog(trx, { userId, dayKey });
+    const status = await getMissionStatus(trx, userId, dayKey);
+    const { logUpdate, rewards } = decideClaim(kind, { user, log, status, spinIndex });
+    await upsertMissionLog(trx, { userId, dayKey }, logUpdate);
     await applyPointChanges(
       trx,
       rewards.map((reward) => ({ ...reward, userId })),

@@ -1,5 +1,8 @@
 import type { pointEndpoints } from '@cheerline/shared/api/endpoints/points';
 import type { AppContext } from '../../context';
 import type { Handlers } from '../../http/handlers';
+import { listPointTransactions } from './history';
 
-export const createPointHandlers: (context: AppContext) => Handlers<typeof pointEndpoints> = () => ({});
+export function createPointHandlers({ db }: AppContext): Handlers<typeof pointEndpoints> {
+  return { listPointTransactions: ({ user, query }) => listPointTransactions(db, user.id, query) };
+}
