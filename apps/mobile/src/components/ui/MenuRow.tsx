@@ -9,7 +9,8 @@ import { TapTarget } from './TapTarget';
 
 interface MenuRowProps {
   title: string;
-  description?: string | null;
+  /** Text, which may contain nested `AppText`. */
+  description?: ReactNode;
   icon?: LucideIcon;
   /** Shown in place of `icon`. */
   leading?: ReactNode;
