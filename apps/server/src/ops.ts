@@ -1,11 +1,12 @@
 import { emailInputSchema } from '@cheerline/shared/api/schemas';
 import { openDatabase, type Database } from './db/database';
+import { auditLedgers } from './features/audit/audit';
 import { setRoleByEmail } from './features/profile/roles';
 import { createLogger } from './logger';
 import { runEntryPoint } from './process-lifecycle';
 import { databaseEnvironmentSchema, parseEnvironment } from './settings';
 
-const USAGE = 'Usage: npm run ops -- grant-operator EMAIL | revoke-operator EMAIL';
+const USAGE = 'Usage: npm run ops -- audit | grant-operator EMAIL | revoke-operator EMAIL';
 
 async function changeRole(
   db: Database,
@@ -19,7 +20,15 @@ async function changeRole(
   console.log(`${email.data} now has the ${role} role.`);
 }
 
+async function runAudit(db: Database): Promise<void> {
+  const mismatches = await auditLedgers(db);
+  for (const mismatch of mismatches) console.log(mismatch);
+  console.log(`Audit finished. Mismatches: ${mismatches.length}`);
+  if (mismatches.length > 0) process.exitCode = 1;
+}
+
 const commands = new Map<string, (db: Database, argument?: string) => Promise<void>>([
+  ['audit', runAudit],
   ['grant-operator', (db, email) => changeRole(db, email, 'operator')],
   ['revoke-operator', (db, email) => changeRole(db, email, 'fan')],
 ]);
