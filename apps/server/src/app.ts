@@ -1,8 +1,7 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { DAY_KEY_HEADER, SERVER_TIME_HEADER } from '@cheerline/shared/api/headers';
-import { toDayKey } from '@cheerline/shared/rules/calendar';
 import { MAX_IMAGE_BYTES, MAX_JSON_BODY_BYTES } from '@cheerline/shared/rules/limits';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { AppContext } from './context';
@@ -11,12 +10,13 @@ import { createGaugeBroadcaster } from './features/gauge/broadcaster';
 import { registerErrorHandlers } from './http/error-handler';
 import { registerOpenApi } from './http/openapi';
 import { registerEndpoints } from './http/register-endpoints';
-import { createSecurityHeaderOptions } from './http/security-headers';
+import { registerResponseHeaders } from './http/response-headers';
 import { registerValidation } from './http/validation';
 import { registerWebApp } from './http/web-app';
 import { createHandlers, createLinkPreviews } from './routes';
 
 const REQUEST_TIMEOUT_MS = 120_000;
+const COMPRESSION_THRESHOLD_BYTES = 4096;
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
 export async function buildApp(context: AppContext): Promise<FastifyInstance> {
@@ -28,12 +28,13 @@ export async function buildApp(context: AppContext): Promise<FastifyInstance> {
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    return503OnClosing: false,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
   });
 
   registerValidation(app);
   registerErrorHandlers(app);
-  await app.register(helmet, createSecurityHeaderOptions(settings));
+  registerResponseHeaders(app, context.clock);
   // Authentication uses a bearer header and no cookies, so any origin may call the API.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
@@ -43,12 +44,6 @@ export async function buildApp(context: AppContext): Promise<FastifyInstance> {
   await app.register(multipart, {
     limits: { files: 1, fields: 4, fieldSize: 1024, fileSize: MAX_IMAGE_BYTES },
   });
-  app.addHook('onSend', (_request, reply, _payload, done) => {
-    const now = context.clock.now();
-    reply.header(SERVER_TIME_HEADER, now.toISOString()).header(DAY_KEY_HEADER, toDayKey(now));
-    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
-    done();
-  });
 
   if (settings.webDirectory !== undefined) {
     await registerWebApp(app, {
@@ -57,6 +52,11 @@ export async function buildApp(context: AppContext): Promise<FastifyInstance> {
       linkPreviews: createLinkPreviews(context),
     });
   }
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: COMPRESSION_THRESHOLD_BYTES,
+    globalDecompression: false,
+  });
   await registerOpenApi(app);
   const limiters = createRequestLimiters(context.clock);
   const gaugeBroadcaster = createGaugeBroadcaster(context);

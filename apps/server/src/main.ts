@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { createDirectoryMediaStore } from './adapters/directory-media-store';
 import { createSmtpMailSender } from './adapters/smtp-mail-sender';
 import { systemClock } from './adapters/system-clock';
+import { serveMetrics } from './http/metrics';
 import { createLogger } from './logger';
 import { runEntryPoint, stopOnSignal } from './process-lifecycle';
 import { createServer } from './server';
@@ -26,6 +27,12 @@ runEntryPoint(async () => {
       webDirectory: fileURLToPath(new URL('web', import.meta.url)),
     },
   });
+  if (environment.METRICS_PORT !== undefined) {
+    await serveMetrics(server.app, server.pool, {
+      host: environment.METRICS_HOST,
+      port: environment.METRICS_PORT,
+    });
+  }
   await server.start({ host: environment.HOST, port: environment.PORT });
   stopOnSignal(server.stop);
 });

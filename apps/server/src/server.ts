@@ -7,6 +7,9 @@ import { startWorker } from './jobs/worker';
 import type { Ports } from './ports';
 import type { AppSettings } from './settings';
 
+/** Thousands of fans reconnect at once after a restart, which overflows Node's default of 511. */
+const LISTEN_BACKLOG = 4096;
+
 export interface ServerOptions {
   databaseUrl: string;
   logger: Logger;
@@ -29,7 +32,7 @@ export async function createServer({ databaseUrl, logger, ports, settings }: Ser
     /** Starts the job worker and the HTTP listener, and returns the listener's URL. */
     start: async (address: { host: string; port: number }): Promise<string> => {
       stopWorker = await startWorker(context, pool);
-      return app.listen(address);
+      return app.listen({ ...address, backlog: LISTEN_BACKLOG });
     },
     /** Finishes the requests and jobs in flight, then closes the database pool. */
     stop: async (): Promise<void> => {

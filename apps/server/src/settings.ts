@@ -40,6 +40,8 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   OPERATOR_CONTACT: requiredString,
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(3000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
   TRUSTED_PROXIES: z
     .string()
     .default('')

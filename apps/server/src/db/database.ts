@@ -2,6 +2,7 @@ import { userInfo } from 'node:os';
 import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction as KyselyTransaction } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { createPreparingPool } from './prepared-statements';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
@@ -60,7 +61,7 @@ export async function openDatabase(
   }
 
   const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: createPreparingPool(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   return { db, pool };

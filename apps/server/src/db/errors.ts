@@ -1,7 +1,7 @@
 import pg from 'pg';
 
-// SQLSTATE prefixes: connection, transaction rollback, resources, lock timeout, operator intervention.
-const TRANSIENT_SQLSTATE = /^(08|25P03|40|53|55P03|57)/;
+// SQLSTATE prefixes: connection, transaction rollback, resources, refused connection, lock timeout, operator intervention.
+const TRANSIENT_SQLSTATE = /^(08|25P03|40|53|55000|55P03|57)/;
 const SOCKET_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT'];
 // pg reports these conditions as plain errors without a code.
 const CONNECTION_ERROR_MESSAGE =

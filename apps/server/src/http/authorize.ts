@@ -6,7 +6,12 @@ import { hashToken } from '../features/auth/hashing';
 import type { RequestLimiters } from '../features/auth/request-limiter';
 import { findSession, type Session, type SessionUser } from '../features/auth/sessions';
 
-export type RequestIdentity = { tokenHash: string } | { session: Session | null; user: SessionUser | null };
+export interface RequestIdentity {
+  /** Set alone, for an endpoint that defers authentication. */
+  tokenHash?: string;
+  session?: Session | null;
+  user?: SessionUser | null;
+}
 
 const BEARER_HEADER = /^Bearer +(\S+)$/i;
 

@@ -5,6 +5,7 @@ import type { FastifyInstance, FastifySchema } from 'fastify';
 import type { AppContext } from '../context';
 import type { RequestLimiters } from '../features/auth/request-limiter';
 import { authorizeRequest, type RequestIdentity } from './authorize';
+import { registerGracefulClose } from './graceful-close';
 import type { Handlers } from './handlers';
 
 declare module 'fastify' {
@@ -38,6 +39,7 @@ export function registerEndpoints(
   app: FastifyInstance,
   { context, limiters, handlers }: EndpointDependencies,
 ): void {
+  const trackHandler = registerGracefulClose(app);
   app.decorateRequest('identity', null);
 
   for (const [name, endpoint] of Object.entries<Endpoint>(endpoints)) {
@@ -46,22 +48,28 @@ export function registerEndpoints(
     app.route({
       method: endpoint.method,
       url: endpoint.path,
+      // Only reads return bodies that are large enough to be worth compressing.
+      ...((endpoint.method !== 'GET' || !endpoint.response) && { compress: false }),
       schema: toRouteSchema(name, endpoint),
       // `onRequest` runs before the body is read, so an unauthorized upload is never buffered.
       onRequest: async (request) => {
         request.identity = await authorizeRequest(context, limiters, endpoint, request);
       },
       handler: (request, reply) =>
-        handleRequest({
-          ...request.identity,
-          params: request.params,
-          query: request.query,
-          headers: request.headers,
-          body: request.body,
-          language: resolveLanguage(request.raw.headers['accept-language']),
-          request,
-          reply,
-        }),
+        trackHandler(
+          handleRequest({
+            tokenHash: request.identity?.tokenHash,
+            session: request.identity?.session,
+            user: request.identity?.user,
+            params: request.params,
+            query: request.query,
+            headers: request.headers,
+            body: request.body,
+            language: resolveLanguage(request.raw.headers['accept-language']),
+            request,
+            reply,
+          }),
+        ),
     });
   }
 }

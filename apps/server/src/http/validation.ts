@@ -1,7 +1,6 @@
 import { ApiError } from '@cheerline/shared/api';
 import { validateFields, type FieldErrors } from '@cheerline/shared/api/field-errors';
 import type { FastifyInstance } from 'fastify';
-import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 
 function toValidationError(fields: FieldErrors): ApiError {
@@ -10,7 +9,12 @@ function toValidationError(fields: FieldErrors): ApiError {
 }
 
 export function registerValidation(app: FastifyInstance): void {
-  app.setSerializerCompiler(serializerCompiler);
+  // Parsing removes every field that the response schema does not declare.
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (body) =>
+        JSON.stringify(schema.parse(body)),
+  );
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (input: unknown) => {
     const result = validateFields(schema, input ?? {});
     return result.fieldErrors ? { error: toValidationError(result.fieldErrors) } : { value: result.data };

@@ -5,6 +5,7 @@ import { idParamsSchema } from '@cheerline/shared/api/schemas';
 import { getTranslator, resolveLanguage, type Translator } from '@cheerline/shared/copy';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { createDefaultPreview, renderPreviewTags, type LinkPreview, type LinkPreviews } from './link-preview';
+import { PAGE_HEADERS } from './response-headers';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -51,7 +52,7 @@ export async function registerWebApp(
       '</head>',
       () => `${renderPreviewTags(preview, translator, publicUrl)}</head>`,
     );
-    return reply.type('text/html; charset=utf-8').send(html);
+    return reply.headers(PAGE_HEADERS).send(html);
   }
 
   app.addHook('onRequest', (request, reply, done) => {
@@ -71,17 +72,21 @@ export async function registerWebApp(
     );
   }
 
-  await app.register(fastifyStatic, {
-    root: path.resolve(webDirectory),
-    index: false,
-    wildcard: false,
-    preCompressed: true,
-    cacheControl: false,
-    setHeaders: (response, filePath) => {
-      response.setHeader(
+  await app.register(async (files) => {
+    files.addHook('onRequest', (request, reply, done) => {
+      reply.header(
         'cache-control',
-        CONTENT_HASH.test(filePath) ? 'public, max-age=31536000, immutable' : 'no-cache',
+        CONTENT_HASH.test(request.url) ? 'public, max-age=31536000, immutable' : 'no-cache',
       );
-    },
+      done();
+    });
+    await files.register(fastifyStatic, {
+      root: path.resolve(webDirectory),
+      index: false,
+      wildcard: false,
+      serveDotFiles: true,
+      preCompressed: true,
+      cacheControl: false,
+    });
   });
 }

@@ -18,9 +18,9 @@ export function addFieldIssue(context: z.RefinementCtx, descriptor: ErrorDescrip
   return z.NEVER;
 }
 
-function describeIssue(issue: z.core.$ZodIssue): ErrorDescriptor {
+function describeIssue(issue: z.core.$ZodIssue, value: unknown): ErrorDescriptor {
   if (issue.code === 'custom' && issue.params) return issue.params as ErrorDescriptor;
-  if (issue.input === undefined || issue.input === '') return { code: 'required' };
+  if (value === undefined || value === null || value === '') return { code: 'required' };
   if (issue.code === 'too_small') return { code: 'valueTooSmall', min: Number(issue.minimum) };
   if (issue.code !== 'too_big') return { code: 'valueInvalid' };
 
@@ -36,12 +36,16 @@ export function validateFields<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
 ): { data: z.output<Schema>; fieldErrors?: undefined } | { fieldErrors: FieldErrors } {
-  const result = schema.safeParse(input, { reportInput: true });
+  const result = schema.safeParse(input);
   if (result.success) return { data: result.data };
 
   const fieldErrors: FieldErrors = {};
   for (const issue of result.error.issues) {
-    fieldErrors[String(issue.path[0] ?? 'body')] ??= describeIssue(issue);
+    const field = String(issue.path[0] ?? 'body');
+    fieldErrors[field] ??= describeIssue(
+      issue,
+      issue.path.length > 0 ? (input as Record<string, unknown>)[field] : input,
+    );
   }
   return { fieldErrors };
 }

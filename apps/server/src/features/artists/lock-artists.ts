@@ -2,6 +2,7 @@ import { ApiError } from '@cheerline/shared/api';
 import { sql } from 'kysely';
 import type { Transaction } from '../../db/database';
 import { createNotFoundError } from '../../db/not-found';
+import { PREPARED } from '../../db/prepared-statements';
 
 /**
  * An artist's row lock guards its gauges and daily totals. Locks are taken in id order, after any user locks,
@@ -14,6 +15,7 @@ export function lockArtists(trx: Transaction, artistIds: string[]) {
     .where('id', '=', sql<string>`any(${artistIds}::uuid[])`)
     .orderBy('id')
     .forNoKeyUpdate()
+    .modifyEnd(PREPARED)
     .execute();
 }
 

@@ -2,6 +2,7 @@ import { SESSION_TTL_DAYS } from '@cheerline/shared/rules/accounts';
 import { addHours } from 'date-fns/addHours';
 import type { AppContext } from '../../context';
 import type { Database } from '../../db/database';
+import { PREPARED } from '../../db/prepared-statements';
 import { generateToken, hashToken } from './hashing';
 
 /** The account as of authentication. A write re-reads it with `lockUser`. */
@@ -59,6 +60,7 @@ export async function findSession({ db, clock }: AppContext, token: string): Pro
     .select(['users.id', 'users.role', 'users.artistId', 'users.suspensionReason'])
     .where('tokenHash', '=', tokenHash)
     .where('expiresAt', '>', clock.now())
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
   if (!row) return null;
 

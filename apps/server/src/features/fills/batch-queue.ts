@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { ApiError } from '@cheerline/shared/api';
 
 export interface BatchQueueOptions<Item, Result> {
@@ -15,6 +16,19 @@ interface QueueEntry<Item, Result> {
   reject: (error: unknown) => void;
 }
 
+const RESULTS_PER_EVENT_LOOP_TURN = 4;
+
+/** Yields between results. Writing every response at once would leave the next batch's statements waiting. */
+async function deliverResults<Item, Result>(
+  batch: QueueEntry<Item, Result>[],
+  results: Result[],
+): Promise<void> {
+  for (const [index, result] of results.entries()) {
+    if (index > 0 && index % RESULTS_PER_EVENT_LOOP_TURN === 0) await setImmediate();
+    batch[index]?.resolve(result);
+  }
+}
+
 /**
  * Implements group commit: one batch is in flight, and the items that arrive meanwhile form the next batch.
  * There is no timer, so a lone item is processed at once. Returns the enqueue function.
@@ -26,7 +40,7 @@ export function createBatchQueue<Item, Result>(options: BatchQueueOptions<Item, 
   async function runBatch(batch: QueueEntry<Item, Result>[]): Promise<void> {
     try {
       const results = await options.processBatch(batch.map((entry) => entry.item));
-      results.forEach((result, index) => batch[index]?.resolve(result));
+      void deliverResults(batch, results);
     } catch (error) {
       if (batch.length === 1 || !options.shouldSplitBatch(error)) {
         for (const entry of batch) entry.reject(error);

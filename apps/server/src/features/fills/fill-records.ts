@@ -2,6 +2,7 @@ import type { FillReceipt } from '@cheerline/shared/api/endpoints/fills';
 import { sql } from 'kysely';
 import type { AppContext } from '../../context';
 import type { Transaction } from '../../db/database';
+import { PREPARED } from '../../db/prepared-statements';
 import { lockUser } from '../profile/lock-user';
 
 export interface FillKey {
@@ -18,6 +19,7 @@ export interface FillRecord extends FillKey {
 /** Call after locking the users, so that a concurrent fill with the same key has committed or rolled back. */
 export async function findFillRecords(trx: Transaction, keys: FillKey[]): Promise<FillRecord[]> {
   const { rows } = await sql<FillRecord>`
+    ${PREPARED}
     select fill.* from unnest(
       ${keys.map((key) => key.userId)}::uuid[],
       ${keys.map((key) => key.idempotencyKey)}::uuid[]
@@ -33,6 +35,7 @@ export async function findFillRecords(trx: Transaction, keys: FillKey[]): Promis
 
 export async function insertFillRecords(trx: Transaction, records: FillRecord[], now: Date): Promise<void> {
   await sql`
+    ${PREPARED}
     insert into fills (user_id, idempotency_key, artist_id, receipt, created_at)
     select *, ${now} from json_to_recordset(${JSON.stringify(records)}::json)
       as record("userId" uuid, "idempotencyKey" uuid, "artistId" uuid, receipt json)

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../db/database';
+import { PREPARED } from '../../db/prepared-statements';
 import type { SessionUser } from '../auth/sessions';
 
 export type LockMode = 'skipLocked' | 'wait';
@@ -24,6 +25,7 @@ export async function lockFansByToken(
   { now, lockMode }: { now: Date; lockMode: LockMode },
 ): Promise<Map<string, FillSession>> {
   const { rows } = await sql<SessionRow>`
+    ${PREPARED}
     with valid_sessions as (
       select token_hash, user_id from sessions where token_hash = any(${tokenHashes}::text[]) and expires_at > ${now}
     ), locked_users as (

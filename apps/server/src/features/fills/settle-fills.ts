@@ -2,6 +2,7 @@ import { ApiError } from '@cheerline/shared/api';
 import type { FillReceipt } from '@cheerline/shared/api/endpoints/fills';
 import type { AppContext } from '../../context';
 import type { Transaction } from '../../db/database';
+import { enablePlanReuse } from '../../db/prepared-statements';
 import { lockArtists } from '../artists/lock-artists';
 import type { RequestLimiter } from '../auth/request-limiter';
 import { addToGauges } from '../gauge/add-to-gauges';
@@ -65,6 +66,7 @@ export function settleFills(
   { limiter, lockMode }: { limiter: RequestLimiter; lockMode: LockMode },
 ): Promise<FillOutcome[]> {
   return db.transaction().execute(async (trx) => {
+    await enablePlanReuse(trx);
     const sessions = await lockFansByToken(
       trx,
       requests.map((request) => request.tokenHash),

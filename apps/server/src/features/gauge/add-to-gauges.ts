@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../db/database';
+import { PREPARED } from '../../db/prepared-statements';
 import type { LedgerTime } from '../points/apply-point-changes';
 import { selectOpenGauges } from './open-gauges';
 import {
@@ -13,6 +14,7 @@ import {
 /** Completed rounds must precede open ones, because an artist can have only one open gauge at a time. */
 async function upsertGauges(trx: Transaction, gauges: GaugeState[], now: Date): Promise<void> {
   await sql`
+    ${PREPARED}
     insert into gauges (id, artist_id, round, target, filled, status, opened_at, completed_at)
     select id, artist_id, round, target, filled,
       case when filled = target then 'completed' else 'open' end,
@@ -36,6 +38,7 @@ async function insertEntries(
   { now, dayKey }: LedgerTime,
 ): Promise<void> {
   await sql`
+    ${PREPARED}
     with entries as (
       insert into gauge_entries (gauge_id, user_id, amount, kind, day_key, created_at)
       select *, ${dayKey}, ${now} from unnest(
@@ -101,6 +104,7 @@ export async function addToGauges<Source extends Contribution>(
   const artistIds = [...new Set(contributions.map((contribution) => contribution.artistId))];
   const openGauges = await selectOpenGauges(trx)
     .where('artists.id', '=', sql<string>`any(${artistIds}::uuid[])`)
+    .modifyEnd(PREPARED)
     .execute();
 
   const plan = planContributions(openGauges, contributions);

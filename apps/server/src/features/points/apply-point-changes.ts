@@ -2,6 +2,7 @@ import type { DayKey } from '@cheerline/shared/rules/calendar';
 import type { PointTransactionKind } from '@cheerline/shared/rules/points';
 import { sql } from 'kysely';
 import type { Transaction } from '../../db/database';
+import { PREPARED } from '../../db/prepared-statements';
 
 export interface PointChange {
   userId: string;
@@ -23,6 +24,7 @@ export async function applyPointChanges(
   { now, dayKey }: LedgerTime,
 ): Promise<void> {
   await sql`
+    ${PREPARED}
     with changes as (
       select * from unnest(
         ${changes.map((change) => change.userId)}::uuid[],

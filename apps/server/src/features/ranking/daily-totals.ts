@@ -1,6 +1,7 @@
 import type { DayKey } from '@cheerline/shared/rules/calendar';
 import { sql } from 'kysely';
 import type { Transaction } from '../../db/database';
+import { PREPARED } from '../../db/prepared-statements';
 
 interface FanFill {
   userId: string;
@@ -11,6 +12,7 @@ interface FanFill {
 /** Adds fan fills to the per-fan and per-fandom totals of `dayKey`. The caller must hold the artist locks. */
 export async function addToDailyTotals(trx: Transaction, fills: FanFill[], dayKey: DayKey): Promise<void> {
   await sql`
+    ${PREPARED}
     with added as (
       select user_id, artist_id, sum(amount)::bigint as amount
       from unnest(

@@ -1,6 +1,7 @@
 import { addDays, toDayKey, type DayKey } from '@cheerline/shared/rules/calendar';
 import { min } from 'date-fns/min';
 import type { Database } from '../../db/database';
+import { PREPARED } from '../../db/prepared-statements';
 
 export async function findLastClosedDay(db: Database): Promise<DayKey | null> {
   const row = await db
@@ -8,6 +9,7 @@ export async function findLastClosedDay(db: Database): Promise<DayKey | null> {
     .select('dayKey')
     .orderBy('dayKey', 'desc')
     .limit(1)
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
   return row?.dayKey ?? null;
 }
