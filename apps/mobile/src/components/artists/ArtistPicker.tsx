@@ -4,21 +4,19 @@ import { router } from 'expo-router';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useCopy } from '@/hooks/app/useCopy';
 import { useArtistSearch } from '@/hooks/artists/useArtistSearch';
 import { useProfile } from '@/hooks/auth/useProfile';
 import { queries } from '@/lib/api/client';
 import { queryClient } from '@/lib/api/query-client';
 import { useServerClockStore } from '@/lib/stores/server-clock';
-import { colors, spacing } from '@/theme';
 import { Badge } from '../ui/Badge';
 import { Callout } from '../ui/Callout';
-import { InputField } from '../ui/InputField';
 import { MenuRow } from '../ui/MenuRow';
 import { PagedList } from '../ui/PagedList';
 import { ProfileImage } from '../ui/ProfileImage';
 import { StateMessage } from '../ui/StateMessage';
+import { ArtistSearchField } from './ArtistSearchField';
 import { ChooseArtistDialog } from './ChooseArtistDialog';
 
 // The selection is a route parameter, so that a shared link or a notification can preselect an artist.
@@ -43,19 +41,7 @@ export function ArtistPicker({ selectedArtistId }: { selectedArtistId?: string }
 
   return (
     <>
-      <View style={styles.search}>
-        <InputField
-          label={t('artists.searchLabel')}
-          isLabelHidden
-          placeholder={t('artists.searchPlaceholder')}
-          leading={<Search size={20} color={colors.quiet} />}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="search"
-          value={searchText}
-          onChange={setSearchText}
-        />
-      </View>
+      <ArtistSearchField value={searchText} onChange={setSearchText} />
       <PagedList
         query={query}
         items={artists}
@@ -98,7 +84,3 @@ export function ArtistPicker({ selectedArtistId }: { selectedArtistId?: string }
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-});
