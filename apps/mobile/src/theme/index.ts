@@ -57,6 +57,23 @@ export const monogramColors = [
   '#475569',
 ] as const;
 
+/** The hues of Seoul's lines, darkened so that white text on each has a contrast of at least 4.5:1. */
+export const subwayLineColors = {
+  1: '#0052A4',
+  2: '#00843D',
+  3: '#B85400',
+  4: '#0077B0',
+  5: '#7E3FB0',
+  6: '#A05A1C',
+  7: '#5F6B00',
+  8: '#D11563',
+  9: '#7D6F47',
+  airport: '#0070A8',
+  gyeonguiJungang: '#2E7D63',
+  suinBundang: '#8A6A00',
+  shinbundang: '#C4003A',
+} as const;
+
 export const spacing = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export type SpacingName = keyof typeof spacing;
 
