@@ -2,6 +2,8 @@ import { queryOptions } from '@tanstack/react-query';
 import type { ApiClient } from '../api/client';
 import { createPagedQueryOptions } from './paged-query';
 
+const OPEN_ROUND_REFETCH_INTERVAL_MS = 15_000;
+
 export function createRoundQueries(api: ApiClient) {
   return {
     listByArtist: (artistId: string) =>
@@ -12,6 +14,7 @@ export function createRoundQueries(api: ApiClient) {
       queryOptions({
         queryKey: ['rounds', artistId, round],
         queryFn: () => api.getRound({ params: { artistId, round } }),
+        refetchInterval: ({ state }) => state.data?.completedOn === null && OPEN_ROUND_REFETCH_INTERVAL_MS,
       }),
     getLatestEntries: (artistId: string) =>
       queryOptions({

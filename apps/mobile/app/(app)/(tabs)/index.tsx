@@ -1,16 +1,16 @@
+import { FandomAds } from '@/components/ads/FandomAds';
 import { NoArtistState } from '@/components/artists/NoArtistState';
 import { IndependenceNote } from '@/components/brand/IndependenceNote';
+import { FillStatusNotice } from '@/components/fill/FillStatusNotice';
+import { HomeActivity } from '@/components/gauge/HomeActivity';
 import { HomeGauge } from '@/components/gauge/HomeGauge';
 import { HomeHeader } from '@/components/gauge/HomeHeader';
+import { MissionsLeftRow } from '@/components/missions/MissionsLeftRow';
+import { SuspensionNotice } from '@/components/moderation/SuspensionNotice';
+import { InboxButton } from '@/components/notifications/InboxButton';
 import { Screen } from '@/components/ui/Screen';
 import { usePullToRefresh } from '@/hooks/app/usePullToRefresh';
 import { useProfile } from '@/hooks/auth/useProfile';
-import { SuspensionNotice } from '@/components/moderation/SuspensionNotice';
-import { DailyResultCard } from '@/components/ranking/DailyResultCard';
-import { FandomTiles } from '@/components/ranking/FandomTiles';
-import { MissionsLeftRow } from '@/components/missions/MissionsLeftRow';
-import { FandomAds } from '@/components/ads/FandomAds';
-import { InboxButton } from '@/components/notifications/InboxButton';
 
 export default function HomeScreen() {
   const { artistId } = useProfile();
@@ -18,11 +18,11 @@ export default function HomeScreen() {
   return (
     <Screen header={<HomeHeader trailing={<InboxButton />} />} refresh={refresh}>
       <SuspensionNotice />
-      {artistId !== null && <DailyResultCard artistId={artistId} />}
+      <FillStatusNotice />
       {artistId === null ? <NoArtistState /> : <HomeGauge artistId={artistId} />}
-      {artistId !== null && <FandomTiles artistId={artistId} />}
       <MissionsLeftRow />
       {artistId !== null && <FandomAds artistId={artistId} />}
+      {artistId !== null && <HomeActivity artistId={artistId} />}
       <IndependenceNote />
     </Screen>
   );

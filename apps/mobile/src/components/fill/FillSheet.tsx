@@ -1,68 +1,54 @@
-import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import Heart from 'lucide-react-native/icons/heart';
+import { useEffect } from 'react';
 import { useCopy } from '@/hooks/app/useCopy';
+import { useOwnArtist } from '@/hooks/artists/useOwnArtist';
 import { useProfile } from '@/hooks/auth/useProfile';
-import { useFillForm } from '@/hooks/fill/useFillForm';
-import { queries } from '@/lib/api/client';
+import { useFillRecovery, useUnconfirmedFill } from '@/hooks/fill/useUnconfirmedFill';
+import { dismissFillOutcome, useFillOutcome } from '@/lib/fill/fill-store';
 import { closeFillSheet, useFillSheetStore } from '@/lib/stores/fill-sheet';
-import { textVariants } from '@/theme';
-import { GaugeCard } from '../gauge/GaugeCard';
-import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
-import { Callout } from '../ui/Callout';
-import { InputField } from '../ui/InputField';
 import { Sheet, SheetTitle } from '../ui/Sheet';
-import { SubmitButton } from '../ui/SubmitButton';
+import { StateMessage } from '../ui/StateMessage';
+import { FillForm } from './FillForm';
+import { FillReceiptView } from './FillReceiptView';
+import { pushFromFillSheet } from './sheet-navigation';
+import { UnconfirmedFillView } from './UnconfirmedFillView';
 
-function FillSheetContent({ artistId }: { artistId: string }) {
+function FillSheetContent() {
   const { t } = useCopy();
-  const { points } = useProfile();
-  const { data: gauge } = useQuery(queries.gauge.getOpen(artistId));
-  const { form, receipt } = useFillForm(artistId);
+  const { artistId } = useProfile();
+  const isArtistHidden = useOwnArtist()?.status === 'hidden';
+  const unconfirmedFill = useUnconfirmedFill();
+  const outcome = useFillOutcome();
+  // Closing the sheet acknowledges the outcome that it showed.
+  useEffect(() => dismissFillOutcome, []);
 
-  if (receipt) {
-    return (
-      <>
-        <SheetTitle title={t('fill.receiptTitle', { amount: receipt.amount })} onClose={closeFillSheet} />
-        {receipt.completedRounds.map((round) => (
-          <Callout key={round} tone="rise" message={t('fill.roundComplete', { round })} />
-        ))}
-        <GaugeCard gauge={receipt.gauge} />
-        <Button label={t('common.done')} onPress={closeFillSheet} />
-      </>
-    );
-  }
+  if (unconfirmedFill) return <UnconfirmedFillView fill={unconfirmedFill} />;
+  if (outcome?.receipt) return <FillReceiptView artistId={outcome.artistId} receipt={outcome.receipt} />;
+  if (artistId !== null && !isArtistHidden) return <FillForm key={artistId} artistId={artistId} />;
   return (
     <>
-      <SheetTitle
-        title={gauge ? t('fill.title', { round: gauge.round }) : t('fill.submitEmpty')}
-        trailing={<AppText color="quiet">{t('fill.max', { max: Math.max(0, points) })}</AppText>}
-        onClose={closeFillSheet}
+      <SheetTitle title={t('fill.submitEmpty')} onClose={closeFillSheet} />
+      <StateMessage
+        icon={Heart}
+        title={t(isArtistHidden ? 'fill.hiddenTitle' : 'artists.noArtistTitle')}
+        message={t(isArtistHidden ? 'errors.artistHidden' : 'artists.noArtistBody')}
+        action={{ label: t('artists.chooseArtist'), onPress: () => pushFromFillSheet('/pick-artist') }}
       />
-      <InputField
-        {...form.bindField('amount')}
-        label={t('fill.amountLabel')}
-        isLabelHidden
-        isInSheet
-        inputMode="numeric"
-        suffix="P"
-        style={textVariants.hero}
-      />
-      <SubmitButton form={form} label={t('fill.submitEmpty')} />
-      <AppText variant="caption" color="quiet" align="center">
-        {t('fill.footnote')}
-      </AppText>
     </>
   );
 }
 
-/** Mounted once for all signed-in screens. Open it with `openFillSheet`. */
+/** Mounted by the signed-in layout. Open it with `openFillSheet`. */
 export function FillSheet() {
   const { t } = useCopy();
-  const { artistId } = useProfile();
   const isOpen = useFillSheetStore((state) => state.isOpen);
+  // A public page can cover that layout and push a second instance of it.
+  const isFocused = useIsFocused();
+  useFillRecovery();
   return (
-    <Sheet isOpen={isOpen} label={t('fill.submitEmpty')} onClose={closeFillSheet}>
-      {artistId !== null && <FillSheetContent artistId={artistId} />}
+    <Sheet isOpen={isOpen && isFocused} label={t('fill.submitEmpty')} onClose={closeFillSheet}>
+      <FillSheetContent />
     </Sheet>
   );
 }

@@ -4,26 +4,28 @@ import { useFocusSubscription } from '@/hooks/app/useFocusSubscription';
 import { useProfile } from '@/hooks/auth/useProfile';
 import { queries } from '@/lib/api/client';
 import { openFillSheet } from '@/lib/stores/fill-sheet';
+import { HiddenArtistNotice } from '../independence/HiddenArtistNotice';
+import { DailyResultCard } from '../ranking/DailyResultCard';
+import { FandomTiles } from '../ranking/FandomTiles';
 import { Button } from '../ui/Button';
-import { CardPlaceholder } from '../ui/Placeholders';
-import { QueryView } from '../ui/QueryView';
-import { GaugeCard } from './GaugeCard';
+import { LiveGaugeCard } from './LiveGaugeCard';
 
 export function HomeGauge({ artistId }: { artistId: string }) {
   const { t } = useCopy();
   const { points } = useProfile();
-  const gaugeQuery = useQuery({ ...queries.gauge.getOpen(artistId), ...useFocusSubscription() });
+  const { data: artist } = useQuery({ ...queries.artists.getOne(artistId), ...useFocusSubscription() });
+  if (artist?.status === 'hidden') return <HiddenArtistNotice artist={artist} />;
   return (
-    <QueryView query={gaugeQuery} placeholder={<CardPlaceholder bodyHeight={150} />}>
-      {(gauge) => (
-        <GaugeCard gauge={gauge}>
-          <Button
-            requiresNetwork
-            label={t('gauge.fillAction', { balance: points })}
-            onPress={() => openFillSheet()}
-          />
-        </GaugeCard>
-      )}
-    </QueryView>
+    <>
+      <DailyResultCard artistId={artistId} />
+      <LiveGaugeCard artistId={artistId}>
+        <Button
+          requiresNetwork
+          label={t('gauge.fillAction', { balance: points })}
+          onPress={() => openFillSheet()}
+        />
+      </LiveGaugeCard>
+      <FandomTiles artistId={artistId} />
+    </>
   );
 }

@@ -1,5 +1,44 @@
 import type { Messages } from '../language';
 
-export const roundCopy = {} satisfies Messages;
+export const roundCopy = {
+  listTitle: { en: 'Rounds', ko: '라운드' },
+  allRounds: { en: 'All rounds', ko: '전체 라운드' },
+  allRoundsHint: { en: 'Open and completed', ko: '진행 중인 라운드와 지난 라운드' },
+  detailsLink: { en: 'Round {{round}} in detail', ko: '{{round}}라운드 자세히 보기' },
+  detailsLinkHint: { en: 'Where every point came from', ko: '포인트가 어디서 모였는지 확인해요' },
+  open: { en: 'In progress', ko: '진행 중' },
+  completed: { en: 'Ad won', ko: '광고 확정' },
+  openSince: { en: 'Since {{openedOn, date}}', ko: '{{openedOn, date}} 시작' },
+  completedOn: { en: 'Completed {{completedOn, date}}', ko: '{{completedOn, date}} 달성' },
+  adLink: { en: 'The ad this round won', ko: '이 라운드로 확정된 광고' },
+  adLinkHint: { en: 'Station, dates and design', ko: '역, 기간, 디자인 보기' },
+  filled: { en: 'Filled', ko: '채운 포인트' },
+  progress: { en: 'Progress', ko: '달성률' },
+  supporterCount: { en: 'Supporters', ko: '참여한 팬' },
+  openedOn: { en: 'Opened', ko: '시작일' },
+  ownAmount: { en: 'My part', ko: '내 기여' },
+  sourcesTitle: { en: 'Where the {{amount, points}} came from', ko: '{{amount, points}} 구성' },
+  fan: { en: 'Fans', ko: '팬' },
+  rankBonus: { en: 'Rank-rise bonus', ko: '순위 상승 보너스' },
+  newFanBonus: { en: 'New-fan bonus', ko: '신규 팬 보너스' },
+  daysTitle: { en: 'By day (KST)', ko: '일별 포인트 (KST)' },
+  showEarlierDays: { en: 'Show earlier days', ko: '이전 날짜 더 보기' },
+  emptyTitle: { en: 'No points in this round yet', ko: '아직 채운 포인트가 없어요' },
+  emptyBody: { en: 'The first fill gets the train moving.', ko: '첫 포인트를 채우면 열차가 출발해요.' },
+  viewGauge: { en: 'Go to the gauge', ko: '게이지 보러 가기' },
+  topSupportersTitle: { en: 'Top supporters', ko: '많이 채운 팬' },
+  supportersNeedSignIn: {
+    en: 'Only signed-in fans can see who filled.',
+    ko: '누가 채웠는지는 로그인한 팬만 볼 수 있어요.',
+  },
+  signIn: { en: 'Sign in', ko: '로그인' },
+  nameSettings: { en: 'Show or hide my name', ko: '내 닉네임 공개 설정' },
+  anonymous: { en: 'Anonymous fan', ko: '익명의 팬' },
+  you: { en: 'You', ko: '나' },
+  latestTitle: { en: 'Latest fills', ko: '최근 채운 포인트' },
+  noFillsTitle: { en: 'No fills yet', ko: '아직 채운 팬이 없어요' },
+  justNow: { en: 'Just now', ko: '방금' },
+  minutesAgo: { en: '{{minutes}} min ago', ko: '{{minutes}}분 전' },
+} satisfies Messages;
 
 export const roundErrors = {} satisfies Messages;
