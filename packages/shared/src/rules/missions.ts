@@ -18,3 +18,4 @@ export const DEFEND_POINTS = 30;
 /** In the order in which the app offers them. */
 export const MISSION_KINDS = ['attendance', 'fortune', 'compat', 'roulette', 'defend'] as const;
 export type MissionKind = (typeof MISSION_KINDS)[number];
+export type FixedRewardMissionKind = Exclude<MissionKind, 'roulette'>;

@@ -1,10 +1,7 @@
 import type { MissionStatus } from '@cheerline/shared/api/endpoints/missions';
-import {
-  ATTENDANCE_POINTS,
-  calculateStreakBonus,
-  STREAK_BONUS_POINTS,
-  STREAK_LENGTH,
-} from '@cheerline/shared/rules/attendance';
+import { STREAK_BONUS_POINTS, STREAK_LENGTH } from '@cheerline/shared/rules/attendance';
+import { router } from 'expo-router';
+import Share2 from 'lucide-react-native/icons/share-2';
 import { useCopy } from '@/hooks/app/useCopy';
 import { useIsOnline } from '@/hooks/app/useIsOnline';
 import { useClaimMission } from '@/hooks/missions/useClaimMission';
@@ -14,12 +11,14 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Layout';
 import { TapTarget } from '../ui/TapTarget';
+import { ClaimButton } from './ClaimButton';
 import { StampGrid } from './StampGrid';
 
-export function AttendanceCard({ status: { attended, streak } }: { status: MissionStatus }) {
+export function AttendanceCard({ status }: { status: MissionStatus }) {
   const { t } = useCopy();
   const isOnline = useIsOnline();
-  const claim = useClaimMission('attendance');
+  const { submitClaim, isClaiming } = useClaimMission('attendance', status);
+  const { attended, streak } = status;
   const remainingDayCount = STREAK_LENGTH - streak;
 
   return (
@@ -35,25 +34,29 @@ export function AttendanceCard({ status: { attended, streak } }: { status: Missi
       </AppText>
       <TapTarget
         aria-label={t('missions.todayStamp')}
-        disabled={!isOnline || claim.isPending}
-        onPress={() => claim.mutate()}
+        disabled={!isOnline || isClaiming}
+        onPress={submitClaim}
       >
         <StampGrid streak={streak} />
       </TapTarget>
-      <AppText color="quiet">
-        {t(remainingDayCount > 0 ? 'missions.daysToBonus' : 'missions.bonusEarned', {
-          count: remainingDayCount,
-          bonus: STREAK_BONUS_POINTS,
-        })}
-      </AppText>
-      {!attended && (
-        <Button
-          requiresNetwork
-          label={t('missions.checkIn', { amount: ATTENDANCE_POINTS + calculateStreakBonus(streak + 1) })}
-          isLoading={claim.isPending}
-          onPress={() => claim.mutate()}
-        />
-      )}
+      <Row justify="space-between">
+        <AppText color="quiet">
+          {t(remainingDayCount > 0 ? 'missions.daysToBonus' : 'missions.bonusEarned', {
+            count: remainingDayCount,
+            bonus: STREAK_BONUS_POINTS,
+          })}
+        </AppText>
+        {attended && (
+          <Button
+            isCompact
+            variant="secondary"
+            icon={Share2}
+            label={t('common.share')}
+            onPress={() => router.push('/mission/attendance')}
+          />
+        )}
+      </Row>
+      {!attended && <ClaimButton kind="attendance" status={status} />}
     </Card>
   );
 }

@@ -1,12 +1,44 @@
 import { ATTENDANCE_POINTS, calculateStreakBonus, STREAK_LENGTH } from '@cheerline/shared/rules/attendance';
 import Check from 'lucide-react-native/icons/check';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useCopy } from '@/hooks/app/useCopy';
 import { colors, radii } from '@/theme';
 import { AppText } from '../ui/AppText';
 import { Column, Row } from '../ui/Layout';
 
 const STREAK_DAYS = Array.from({ length: STREAK_LENGTH }, (_value, index) => index + 1);
+const STAMP_SPRING = { duration: 450, dampingRatio: 0.55 };
+
+/** Animates when `isStamped` becomes true, and not when it is true on mount. */
+function Stamp({ day, isStamped }: { day: number; isStamped: boolean }) {
+  const progress = useSharedValue(isStamped ? 1 : 0);
+  useEffect(() => progress.set(isStamped ? withSpring(1, STAMP_SPRING) : 0), [isStamped, progress]);
+  const markStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(progress.get(), [0, 0.5], [0, 1], 'clamp'),
+    transform: [
+      { scale: interpolate(progress.get(), [0, 1], [2.2, 1]) },
+      { rotate: `${interpolate(progress.get(), [0, 1], [-30, 0])}deg` },
+    ],
+  }));
+
+  return (
+    <View style={styles.slot}>
+      {isStamped ? (
+        <Animated.View style={[styles.circle, styles.stamped, markStyle]}>
+          <Check size={20} color={colors.onDark} />
+        </Animated.View>
+      ) : (
+        <View style={[styles.circle, styles.unstamped]}>
+          <AppText variant="label" color="accent" allowFontScaling={false} style={styles.smallText}>
+            +{ATTENDANCE_POINTS + calculateStreakBonus(day)}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
 
 export function StampGrid({ streak }: { streak: number }) {
   const { t } = useCopy();
@@ -14,15 +46,7 @@ export function StampGrid({ streak }: { streak: number }) {
     <Row gap="xs">
       {STREAK_DAYS.map((day) => (
         <Column key={day} gap="xs" align="center" isFlexible>
-          <View style={[styles.stamp, day <= streak ? styles.stamped : styles.unstamped]}>
-            {day <= streak ? (
-              <Check size={20} color={colors.onDark} />
-            ) : (
-              <AppText variant="label" color="accent" allowFontScaling={false} style={styles.smallText}>
-                +{ATTENDANCE_POINTS + calculateStreakBonus(day)}
-              </AppText>
-            )}
-          </View>
+          <Stamp day={day} isStamped={day <= streak} />
           <AppText variant="caption" color="quiet" allowFontScaling={false} style={styles.smallText}>
             {t('missions.stampDay', { day })}
           </AppText>
@@ -33,14 +57,8 @@ export function StampGrid({ streak }: { streak: number }) {
 }
 
 const styles = StyleSheet.create({
-  stamp: {
-    width: '100%',
-    maxWidth: 40,
-    aspectRatio: 1,
-    borderRadius: radii.full,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  slot: { width: '100%', maxWidth: 40, aspectRatio: 1 },
+  circle: { flex: 1, borderRadius: radii.full, alignItems: 'center', justifyContent: 'center' },
   stamped: { backgroundColor: colors.accent },
   unstamped: {
     borderWidth: 1.5,

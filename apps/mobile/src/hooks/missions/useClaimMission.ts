@@ -1,21 +1,24 @@
-import { useMutation } from '@tanstack/react-query';
-import { api, queries } from '@/lib/api/client';
-import { showErrorToast } from '@/lib/api/error-message';
-import { invalidateScopes, queryClient } from '@/lib/api/query-client';
-import { setBalance } from '@/lib/api/session';
+import type { MissionStatus } from '@cheerline/shared/api/endpoints/missions';
+import type { MissionKind } from '@cheerline/shared/rules/missions';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { playSuccessHaptic } from '@/lib/device/haptics';
+import { claimMission, showClaimError } from '@/lib/missions/claim';
+import { calculateReward } from '@/lib/missions/progress';
+import { showToast } from '@/lib/stores/toast';
+import { useCopy } from '../app/useCopy';
 
-export function useClaimMission(kind: 'attendance') {
-  return useMutation({
-    mutationFn: () => api.claimMission({ params: { kind }, body: {} }),
-    onSuccess: (claim) => {
+/** `isClaiming` also covers a claim of `kind` that the previous screen started. */
+export function useClaimMission(kind: MissionKind, status: MissionStatus) {
+  const { t } = useCopy();
+  const mutationKey = ['claimMission', kind];
+  const { mutate } = useMutation({
+    mutationKey,
+    mutationFn: () => claimMission(kind, status),
+    onSuccess: (claimedStatus) => {
       playSuccessHaptic();
-      setBalance(claim.balance);
-      queryClient.setQueryData(queries.missions.getStatus().queryKey, claim);
+      showToast(t('missions.earned', { amount: calculateReward(claimedStatus, kind) }));
     },
-    onError: (error) => {
-      showErrorToast(error);
-      invalidateScopes('missions', 'profile');
-    },
+    onError: showClaimError,
   });
+  return { submitClaim: () => mutate(), isClaiming: useIsMutating({ mutationKey }) > 0 };
 }
