@@ -15,6 +15,7 @@ import type { SeedFandom, SeedState } from './state';
 export const HISTORY_DAY_COUNT = 14;
 const SAMPLE_FAN_DAILY_FILL = 200;
 const SAMPLE_FAN_STREAK = 4;
+const SAMPLE_FAN_MISSIONS = ['attendance', 'fortune', 'compat', 'roulette'] as const;
 /** Less than the sample fan's balance, so that one fill completes the round. */
 const SAMPLE_GAUGE_REMAINDER = 800;
 const SAMPLE_NEW_FAN_COUNT = 62;
@@ -55,7 +56,8 @@ export async function seedHistory({
     await Promise.all(fandoms.flatMap((fandom) => fillOneDay(fandom, daysAgo)));
     if (daysAgo === 0) break;
     await fillGauge(sampleFan, sampleFandom.artistId, SAMPLE_FAN_DAILY_FILL);
-    if (daysAgo <= SAMPLE_FAN_STREAK) await claimMission(context, sampleFan.id, 'attendance');
+    if (daysAgo <= SAMPLE_FAN_STREAK)
+      for (const kind of SAMPLE_FAN_MISSIONS) await claimMission(context, sampleFan.id, kind);
   }
 
   for (const newFan of await createFans(context, SAMPLE_NEW_FAN_COUNT))
