@@ -1,11 +1,13 @@
 import type { MissionStatus } from '@cheerline/shared/api/endpoints/missions';
 import type { FixedRewardMissionKind } from '@cheerline/shared/rules/missions';
 import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useCopy } from '@/hooks/app/useCopy';
 import { useClaimMission } from '@/hooks/missions/useClaimMission';
 import { useLocalFortune } from '@/hooks/missions/useLocalFortune';
-import { countClaims } from '@/lib/missions/progress';
+import { calculateReward, countClaims } from '@/lib/missions/progress';
 import { NoArtistState } from '../artists/NoArtistState';
+import { Callout } from '../ui/Callout';
 import { Card } from '../ui/Card';
 import { StateMessage } from '../ui/StateMessage';
 import { ClaimButton } from './ClaimButton';
@@ -18,6 +20,14 @@ import { ResultCard } from './results/ResultCard';
 interface MissionProps {
   kind: FixedRewardMissionKind;
   status: MissionStatus;
+}
+
+/** A fortune is displayed before its claim commits, so the notice also has a pending state. */
+function RewardNotice({ kind, status }: MissionProps) {
+  const { t } = useCopy();
+  const amount = calculateReward(status, kind);
+  if (countClaims(status, kind) === 0) return <Callout message={t('missions.earning', { amount })} />;
+  return <Callout tone="rise" icon={CircleCheck} message={t('missions.earned', { amount })} />;
 }
 
 function UnclaimedMission({ kind, status }: MissionProps) {
@@ -52,6 +62,7 @@ export function FixedRewardMission({ kind, status }: MissionProps) {
       kind={kind}
       footer={hasResult && !isClaiming && <NextStepButton currentKind={kind} status={status} />}
     >
+      {hasResult && <RewardNotice kind={kind} status={status} />}
       {hasResult ? (
         <ResultCard kind={kind} status={displayedStatus} />
       ) : (

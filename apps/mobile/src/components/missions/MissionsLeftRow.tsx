@@ -4,7 +4,6 @@ import { getDayEnd } from '@cheerline/shared/rules/calendar';
 import { router } from 'expo-router';
 import Stamp from 'lucide-react-native/icons/stamp';
 import { useCopy } from '@/hooks/app/useCopy';
-import { useDayKey } from '@/hooks/app/useServerClock';
 import { useMissionStatus } from '@/hooks/missions/useMissionStatus';
 import { calculateReward, listOpenMissions } from '@/lib/missions/progress';
 import { RowGroup } from '../ui/Card';
@@ -27,13 +26,10 @@ function summarizeMissions(t: Translator['t'], status: MissionStatus) {
 
 export function MissionsLeftRow() {
   const { t } = useCopy();
-  const dayKey = useDayKey();
   const { data: status } = useMissionStatus();
-  // A status cached on an earlier day says nothing about today.
-  const summary =
-    status?.dayKey === dayKey
-      ? summarizeMissions(t, status)
-      : { title: t('common.tabMissions'), description: '–' };
+  const summary = status
+    ? summarizeMissions(t, status)
+    : { title: t('common.tabMissions'), description: '–' };
   return (
     <RowGroup>
       <MenuRow {...summary} icon={Stamp} onPress={() => router.navigate('/missions')} />

@@ -1,10 +1,10 @@
 import type { MissionStatus } from '@cheerline/shared/api/endpoints/missions';
 import type { MissionKind } from '@cheerline/shared/rules/missions';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { AccessibilityInfo } from 'react-native';
 import { playSuccessHaptic } from '@/lib/device/haptics';
 import { claimMission, showClaimError } from '@/lib/missions/claim';
 import { calculateReward } from '@/lib/missions/progress';
-import { showToast } from '@/lib/stores/toast';
 import { useCopy } from '../app/useCopy';
 
 /** `isClaiming` also covers a claim of `kind` that the previous screen started. */
@@ -16,7 +16,9 @@ export function useClaimMission(kind: MissionKind, status: MissionStatus) {
     mutationFn: () => claimMission(kind, status),
     onSuccess: (claimedStatus) => {
       playSuccessHaptic();
-      showToast(t('missions.earned', { amount: calculateReward(claimedStatus, kind) }));
+      AccessibilityInfo.announceForAccessibility(
+        t('missions.earned', { amount: calculateReward(claimedStatus, kind) }),
+      );
     },
     onError: showClaimError,
   });

@@ -17,11 +17,17 @@ export function useRewardedAd(onCompleted: () => void) {
       if (result.status === 'completed') await storeAdReceipt(result.receipt);
       return result.status;
     },
-    onSuccess: (adStatus) => {
-      if (adStatus === 'completed') onCompleted();
-      else showToast(t('missions.adDismissed'));
-    },
     onError: () => showToast(t('missions.adLoadFailed')),
   });
-  return { showAd: () => mutate(), isShowingAd: isPending };
+
+  function showAd(): void {
+    // A callback passed to `mutate` is skipped after unmount. The stored receipt then becomes an unused spin.
+    mutate(undefined, {
+      onSuccess: (adStatus) => {
+        if (adStatus === 'completed') onCompleted();
+        else showToast(t('missions.adDismissed'));
+      },
+    });
+  }
+  return { showAd, isShowingAd: isPending };
 }

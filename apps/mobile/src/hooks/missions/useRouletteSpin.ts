@@ -1,5 +1,6 @@
 import { isClientError } from '@cheerline/shared/api';
 import type { MissionStatus } from '@cheerline/shared/api/endpoints/missions';
+import { countAvailableSpins } from '@cheerline/shared/rules/roulette';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
@@ -7,7 +8,6 @@ import { playSuccessHaptic } from '@/lib/device/haptics';
 import { redeemStoredAdReceipt, useAdReceiptStore } from '@/lib/missions/ad-receipt';
 import { claimMission, showClaimError } from '@/lib/missions/claim';
 import { showToast } from '@/lib/stores/toast';
-import { countAvailableSpins } from '@cheerline/shared/rules/roulette';
 import { useCopy } from '../app/useCopy';
 import { useWheelRotation } from './useWheelRotation';
 

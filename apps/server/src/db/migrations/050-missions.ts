@@ -23,6 +23,5 @@ create table ad_receipts (
 
 create unique index point_transactions_compat_once_per_artist on point_transactions (user_id, day_key, ref_id)
   where kind = 'compat';
-create index point_transactions_photos_by_day on point_transactions (user_id, day_key) where kind = 'photo';
 create index point_transactions_by_photo on point_transactions (ref_id, id) where kind = 'photo';
 `;

@@ -3,10 +3,11 @@ import type { MissionStatus } from '@cheerline/shared/api/endpoints/missions';
 import { calculateCarriedStreak } from '@cheerline/shared/rules/attendance';
 import { addDays, type DayKey } from '@cheerline/shared/rules/calendar';
 import { calculateCompatibility } from '@cheerline/shared/rules/compatibility';
+import { MAX_REWARDED_PHOTOS_PER_DAY } from '@cheerline/shared/rules/photos';
 import type { NotNull } from 'kysely';
 import type { Database } from '../../db/database';
+import { getDailyPostCount } from '../board/rewards';
 import { canEarnPoints } from '../points/earning';
-import { countPhotoRewards } from '../points/photo-transactions';
 import { getMissionLog, type MissionLogKey } from './mission-log';
 
 function getFan(db: Database, userId: string) {
@@ -19,11 +20,7 @@ function getFan(db: Database, userId: string) {
     .executeTakeFirstOrThrow(() => new ApiError(401, 'unauthorized'));
 }
 
-async function findActiveArtist(
-  db: Database,
-  artistId: string,
-  dayKey: DayKey,
-): Promise<MissionStatus['artist']> {
+async function findActiveArtist(db: Database, artistId: string, dayKey: DayKey) {
   const artist = await db
     .selectFrom('artists')
     .leftJoin('dailyFandoms', (join) => join.onRef('artistId', '=', 'artists.id').on('dayKey', '=', dayKey))
@@ -66,10 +63,12 @@ export async function getMissionStatus(db: Database, userId: string, dayKey: Day
   // A claimed result stays with its artist when the fan changes artist later that day.
   const defendArtistId = log.defendArtistId ?? artist?.id;
   const defendProgress = defendArtistId ? await findDefendProgress(db, defendArtistId, key) : undefined;
+  const canEarn = canEarnPoints(fan, dayKey);
+  const postCount = await getDailyPostCount(db, userId, dayKey);
 
   return {
     dayKey,
-    canEarnPoints: canEarnPoints(fan, dayKey),
+    canEarnPoints: canEarn,
     artist,
     attended: log.attended,
     streak: log.attended ? log.streak : await getCarriedStreak(db, key),
@@ -79,6 +78,6 @@ export async function getMissionStatus(db: Database, userId: string, dayKey: Day
     extraSpins: log.extraSpins,
     spinPrizes: log.spinPrizes,
     defend: defendProgress ? { ...defendProgress, isDone: log.defendDone } : null,
-    rewardedPhotoCount: await countPhotoRewards(db, userId, dayKey),
+    rewardedPhotoCount: canEarn ? Math.min(postCount, MAX_REWARDED_PHOTOS_PER_DAY) : 0,
   };
 }

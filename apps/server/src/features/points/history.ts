@@ -1,9 +1,20 @@
 import type { PointTransaction } from '@cheerline/shared/api/endpoints/points';
 import type { Page, PageQuery } from '@cheerline/shared/api/schemas';
 import type { PointTransactionKind } from '@cheerline/shared/rules/points';
+import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import { mapPage, paginateBySequence } from '../../db/pagination';
-import { IS_PHOTO_REWARD } from './photo-transactions';
+
+/**
+ * True for the `point_transactions` row that rewarded an upload, which is the first row of its photo.
+ * Later rows reverse or restore that reward.
+ */
+const IS_PHOTO_REWARD = sql<boolean>`(
+  point_transactions.kind = 'photo' and point_transactions.id = (
+    select min(same_photo.id) from point_transactions same_photo
+    where same_photo.kind = 'photo' and same_photo.ref_id = point_transactions.ref_id
+  )
+)`;
 
 function getReason(row: {
   kind: PointTransactionKind;

@@ -10,7 +10,8 @@ const overviewCopy = {
   doneToday: { en: 'Done today', ko: '오늘 완료' },
   results: { en: "Today's results", ko: '오늘의 결과' },
   reward: { en: '+{{amount, points}}', ko: '+{{amount, points}}' },
-  earned: { en: '+{{amount, points}} earned', ko: '+{{amount, points}} 적립' },
+  earning: { en: 'Adding {{amount, points}}…', ko: '{{amount, points}} 적립 중…' },
+  earned: { en: '{{amount, points}} added to your balance', ko: '{{amount, points}} 적립 완료' },
   shareResult: { en: 'Share this card', ko: '카드 공유하기' },
   alreadyDone: { en: "That's already done today.", ko: '오늘은 이미 완료했어요.' },
   next: { en: 'Next: {{mission}}', ko: '다음 미션: {{mission}}' },
@@ -78,8 +79,8 @@ const compatibilityCopy = {
   compatMedium: { en: 'You two run on the same timetable.', ko: '시간표까지 척척 맞는 사이예요.' },
   compatLow: { en: 'One transfer apart, and worth the trip.', ko: '환승 한 번이면 만나는 설레는 사이예요.' },
   compatBasis: {
-    en: 'Just for fun, from my birthday and their debut on {{debutDate, date}}.',
-    ko: '내 생일과 데뷔일({{debutDate, date}})로 재미 삼아 보는 궁합이에요.',
+    en: 'Just for fun: my birthday and their debut date.',
+    ko: '생일과 데뷔일로 재미 삼아 보는 궁합이에요.',
   },
 } satisfies Messages;
 

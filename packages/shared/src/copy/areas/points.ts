@@ -18,7 +18,8 @@ export const pointCopy = {
     en: '{{createdAt, dateTime}} · Balance\u00a0{{balance, points}}',
     ko: '{{createdAt, dateTime}} · 잔액\u00a0{{balance, points}}',
   },
-  openRounds: { en: 'My part by round', ko: '라운드별 내 기여' },
+  openRounds: { en: 'Where my fills went', ko: '내가 채운 포인트' },
+  openRoundsHint: { en: 'See your part in each round', ko: '라운드별 내 기여 보기' },
   emptyTitle: { en: 'No points yet', ko: '아직 포인트 내역이 없어요' },
   emptyBody: {
     en: 'Every point you earn or fill will be listed here.',

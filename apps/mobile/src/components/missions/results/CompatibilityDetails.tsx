@@ -36,7 +36,7 @@ export function CompatibilityDetails({ status: { artist, compat } }: { status: M
     <>
       <Row gap="none" align="flex-start">
         <NamedMonogram id={profile.id} name={profile.nickname} />
-        <Row gap="xs" isFlexible style={styles.connector}>
+        <Row gap="xs" style={styles.connector}>
           <View style={styles.line} />
           <Heart size={32} color={colors.accent} fill={colors.accent} />
           <View style={styles.line} />
@@ -47,7 +47,7 @@ export function CompatibilityDetails({ status: { artist, compat } }: { status: M
         {t(selectMessageKey(compat))}
       </AppText>
       <AppText variant="caption" color="quiet" align="center">
-        {t('missions.compatBasis', { debutDate: artist.debutDate })}
+        {t('missions.compatBasis')}
       </AppText>
     </>
   );
@@ -55,6 +55,6 @@ export function CompatibilityDetails({ status: { artist, compat } }: { status: M
 
 const styles = StyleSheet.create({
   name: { alignSelf: 'stretch' },
-  connector: { height: MONOGRAM_SIZE },
+  connector: { width: MONOGRAM_SIZE, height: MONOGRAM_SIZE },
   line: { flex: 1, height: spacing.xs, borderRadius: radii.full, backgroundColor: colors.accentBorder },
 });

@@ -12,18 +12,10 @@ import { StampGrid } from '../StampGrid';
 import { CompatibilityDetails } from './CompatibilityDetails';
 import { FortuneDetails } from './FortuneDetails';
 import { formatResultHeadline } from './headline';
+import { RouletteDetails } from './RouletteDetails';
 
 function AttendanceDetails({ status }: { status: MissionStatus }) {
   return <StampGrid streak={status.streak} />;
-}
-
-function RouletteDetails({ status }: { status: MissionStatus }) {
-  const { t } = useCopy();
-  const stats = status.spinPrizes.map((amount, index) => ({
-    label: t('missions.spinNumber', { number: index + 1 }),
-    value: t('missions.reward', { amount }),
-  }));
-  return <StatRow stats={stats} />;
 }
 
 function DefendDetails({ status: { defend } }: { status: MissionStatus }) {
