@@ -28,6 +28,7 @@ interface ImageFieldProps extends FieldBinding<LocalImage[]> {
 export function ImageField({ label, hint, purpose, maxCount = 1, value, onChange, error }: ImageFieldProps) {
   const { t } = useCopy();
   const selection = useImageSelection(purpose, (image) => onChange([...value, image].slice(-maxCount)));
+  const canAddImage = value.length < maxCount;
 
   return (
     <FieldFrame label={label} hint={hint} error={selection.error ? getErrorMessage(selection.error) : error}>
@@ -54,7 +55,7 @@ export function ImageField({ label, hint, purpose, maxCount = 1, value, onChange
             ))}
           </Row>
         )}
-        {value.length < maxCount && (
+        {canAddImage && (
           <Row canWrap>
             <Button
               variant="secondary"
@@ -76,9 +77,9 @@ export function ImageField({ label, hint, purpose, maxCount = 1, value, onChange
           </Row>
         )}
         {selection.isLibraryDenied && <PermissionNotice message={t('media.libraryDenied')} />}
-        {selection.cameraState === 'denied' && <PermissionNotice message={t('media.cameraDenied')} />}
+        {canAddImage && selection.isCameraDenied && <PermissionNotice message={t('media.cameraDenied')} />}
       </Column>
-      {selection.cameraState === 'open' && (
+      {selection.isCameraOpen && (
         <CameraModal onCapture={selection.selectImage} onClose={selection.closeCamera} />
       )}
     </FieldFrame>
