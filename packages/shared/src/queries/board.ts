@@ -16,7 +16,6 @@ export function createBoardQueries(api: ApiClient) {
         queryKey: ['board', 'winner', artistId],
         queryFn: () => api.getMonthlyWinner({ params: { id: artistId } }),
       }),
-    getRewards: () => queryOptions({ queryKey: ['board', 'rewards'], queryFn: () => api.getPhotoRewards() }),
     listBlockedFans: () =>
       createPagedQueryOptions(['board', 'blockedFans'], (cursor) =>
         api.listBlockedFans({ query: { cursor } }),

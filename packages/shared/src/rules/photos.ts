@@ -19,3 +19,7 @@ export type HiddenCause = (typeof HIDDEN_CAUSES)[number];
 export function isInReversalWindow(postedAt: Date, now: Date): boolean {
   return now < addHours(postedAt, PHOTO_REVERSAL_WINDOW_HOURS);
 }
+
+export function isHiddenByDecision({ hiddenCause }: { hiddenCause: HiddenCause | null }): boolean {
+  return hiddenCause !== null && hiddenCause !== 'reports';
+}

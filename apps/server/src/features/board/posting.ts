@@ -8,7 +8,7 @@ import { lockUser } from '../profile/lock-user';
 import { getOpenMonth, lockBoard, lockPhoto } from './locks';
 import { assertBoardOpen } from './photos';
 import { refreshProfileImage } from './profile-image';
-import { countRemainingRewards, incrementDailyPostCount, isRewardReversible, settleReward } from './rewards';
+import { canEarnPhotoReward, isRewardReversible, settleReward } from './rewards';
 
 interface PhotoPost {
   artistId: string;
@@ -43,7 +43,7 @@ async function insertPhoto(
 /** An upload is posted once: repeating the call returns the existing photo and pays nothing more. */
 export function postPhoto({ db, clock }: AppContext, userId: string, { artistId, url, caption }: PhotoPost) {
   return db.transaction().execute(async (trx) => {
-    const { points } = await lockUser(trx, userId);
+    const user = await lockUser(trx, userId);
     const { width, height } = await attachMedia(trx, {
       url,
       ownerId: userId,
@@ -56,20 +56,18 @@ export function postPhoto({ db, clock }: AppContext, userId: string, { artistId,
       return {
         id: postedPhoto.id,
         earned: postedPhoto.rewardStatus === 'paid' ? PHOTO_POINTS : 0,
-        balance: points,
+        balance: user.points,
       };
     }
 
     await assertBoardOpen(trx, artistId);
     const now = clock.now();
-    const dayKey = toDayKey(now);
-    const isRewarded = (await countRemainingRewards(trx, userId, dayKey)) > 0;
-    await incrementDailyPostCount(trx, userId, dayKey);
+    const isRewarded = await canEarnPhotoReward(trx, user, now);
     const id = await insertPhoto(trx, { artistId, userId, url, caption, width, height }, now);
     if (isRewarded) await settleReward(trx, { id, userId }, 'paid', now);
 
     const earned = isRewarded ? PHOTO_POINTS : 0;
-    return { id, earned, balance: points + earned };
+    return { id, earned, balance: user.points + earned };
   });
 }
 

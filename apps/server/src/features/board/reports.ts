@@ -1,5 +1,9 @@
 import { ApiError } from '@cheerline/shared/api';
-import { AUTO_HIDE_REPORT_COUNT, type ReportReason } from '@cheerline/shared/rules/photos';
+import {
+  AUTO_HIDE_REPORT_COUNT,
+  isHiddenByDecision,
+  type ReportReason,
+} from '@cheerline/shared/rules/photos';
 import type { AppContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { createNotFoundError } from '../../db/not-found';
@@ -28,8 +32,7 @@ export function reportPhoto(
 ): Promise<void> {
   return db.transaction().execute(async (trx) => {
     const photo = await lockPhoto(trx, photoId, [userId]);
-    const acceptsReports = photo?.status === 'visible' || photo?.hiddenCause === 'reports';
-    if (!photo || !acceptsReports) throw createNotFoundError();
+    if (!photo || isHiddenByDecision(photo)) throw createNotFoundError();
     if (photo.userId === userId) throw new ApiError(403, 'ownPhotoReport');
     await assertBoardOpen(trx, photo.artistId);
 

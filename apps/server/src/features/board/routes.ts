@@ -1,5 +1,4 @@
 import type { boardEndpoints } from '@cheerline/shared/api/endpoints/board';
-import { toDayKey } from '@cheerline/shared/rules/calendar';
 import type { AppContext } from '../../context';
 import type { Handlers } from '../../http/handlers';
 import { blockPoster, listBlockedFans, unblockFan } from './blocks';
@@ -8,7 +7,6 @@ import { findMonthlyWinner, getPhoto } from './photos';
 import { setPick } from './picks';
 import { deletePhoto, postPhoto } from './posting';
 import { reportPhoto } from './reports';
-import { countRemainingRewards } from './rewards';
 
 export function createBoardHandlers(context: AppContext): Handlers<typeof boardEndpoints> {
   const { db, clock } = context;
@@ -16,9 +14,6 @@ export function createBoardHandlers(context: AppContext): Handlers<typeof boardE
     listPhotos: ({ user, query }) => listPhotos(context, { ...query, viewerId: user.id }),
     getMonthlyWinner: async ({ user, params }) => ({
       winner: await findMonthlyWinner(db, user.id, params.id),
-    }),
-    getPhotoRewards: async ({ user }) => ({
-      remainingCount: await countRemainingRewards(db, user.id, toDayKey(clock.now())),
     }),
     postPhoto: ({ user, body }) => postPhoto(context, user.id, body),
     getPhoto: ({ user, params }) => getPhoto(context, user.id, params.id),

@@ -1,4 +1,6 @@
 import { ApiError } from '@cheerline/shared/api';
+import type { PhotoDecision } from '@cheerline/shared/api/endpoints/moderation';
+import { isHiddenByDecision } from '@cheerline/shared/rules/photos';
 import type { AppContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { createNotFoundError } from '../../db/not-found';
@@ -9,11 +11,7 @@ import { recordOperatorAction } from '../operator-log/record';
 /** Resolves to false when the decision had already been applied. */
 type ApplyDecision = (trx: Transaction, photo: PhotoRow, now: Date) => Promise<boolean>;
 
-function isHiddenByDecision({ status, hiddenCause }: PhotoRow): boolean {
-  return status === 'hidden' && hiddenCause !== 'reports';
-}
-
-const PHOTO_DECISIONS = {
+const PHOTO_DECISIONS: Record<PhotoDecision, ApplyDecision> = {
   async hidePhoto(trx, photo, now) {
     if (isHiddenByDecision(photo)) return false;
     await hideLockedPhoto(trx, photo, 'operator', now);
@@ -30,9 +28,7 @@ const PHOTO_DECISIONS = {
     await restoreLockedPhoto(trx, photo, now);
     return true;
   },
-} satisfies Record<string, ApplyDecision>;
-
-export type PhotoDecision = keyof typeof PHOTO_DECISIONS;
+};
 
 export function decidePhoto(
   { db, clock }: AppContext,

@@ -1,9 +1,9 @@
-import type { moderationEndpoints } from '@cheerline/shared/api/endpoints/moderation';
+import type { moderationEndpoints, PhotoDecision } from '@cheerline/shared/api/endpoints/moderation';
 import type { AppContext } from '../../context';
 import type { Handlers } from '../../http/handlers';
 import { resetNickname, restoreAccount, suspendAccount } from './account-decisions';
 import { getModeratedAccount, searchAccounts } from './accounts';
-import { decidePhoto, type PhotoDecision } from './photo-decisions';
+import { decidePhoto } from './photo-decisions';
 import { listHiddenPhotos, listReportedPhotos } from './photo-queues';
 
 type ModerationHandlers = Handlers<typeof moderationEndpoints>;

@@ -72,13 +72,6 @@ export const boardEndpoints = defineEndpoints({
     params: idParamsSchema,
     response: z.object({ winner: monthlyWinnerSchema.nullable() }),
   },
-  getPhotoRewards: {
-    method: 'GET',
-    path: '/me/photo-rewards',
-    summary: 'Returns how many more photos earn points on the current KST day',
-    access: 'fan',
-    response: z.object({ remainingCount: z.int() }),
-  },
   postPhoto: {
     method: 'POST',
     path: '/photos',

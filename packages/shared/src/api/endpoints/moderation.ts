@@ -27,6 +27,9 @@ const moderatedAccountSchema = fanSummarySchema.extend({
 });
 export type ModeratedAccount = z.output<typeof moderatedAccountSchema>;
 
+/** The endpoints that decide on a photo. */
+export type PhotoDecision = 'hidePhoto' | 'dismissPhotoReports' | 'restorePhoto';
+
 export const moderationEndpoints = defineEndpoints({
   listReportedPhotos: {
     method: 'GET',

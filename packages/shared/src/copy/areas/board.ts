@@ -25,8 +25,7 @@ export const boardCopy = {
     ko: '사진과 PICK은 보관되어 있고, 아티스트가 다시 공개되면 그대로 돌아와요.',
   },
   winnerEyebrow: { en: "This month's photo", ko: '이달의 사진' },
-  winnerResult: { en: '{{picks}} in {{month}}', ko: '{{month}} {{picks}}' },
-  winnerPoster: { en: 'By {{nickname}}', ko: '{{nickname}} 님의 사진' },
+  winnerPoster: { en: 'Posted by {{nickname}}', ko: '{{nickname}} 님의 사진' },
   winnerRule: {
     en: "The photo with the most PICKs this month becomes next month's profile image.",
     ko: '이번 달 PICK을 가장 많이 받은 사진이 다음 달 프로필 사진이 돼요.',
@@ -62,7 +61,7 @@ export const boardCopy = {
 
   pick: { en: 'PICK', ko: 'PICK' },
   picked: { en: 'PICKed', ko: 'PICK 완료' },
-  withdrawPick: { en: 'Withdraw PICK', ko: 'PICK 취소' },
+  withdrawPick: { en: 'PICKed · tap to withdraw', ko: 'PICK 완료 · 누르면 취소' },
   ownPhotoNote: {
     en: 'This is your photo, so only other fans can PICK it.',
     ko: '내 사진에는 다른 팬만 PICK할 수 있어요.',
