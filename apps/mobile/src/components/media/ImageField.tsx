@@ -38,7 +38,7 @@ export function ImageField({ label, hint, purpose, maxCount = 1, value, onChange
             {value.map((image) => (
               <View key={image.uri} style={[styles.preview, maxCount > 1 && styles.smallPreview]}>
                 <Image
-                  alt={t('media.selectedPhoto')}
+                  accessibilityLabel={t('media.selectedPhoto')}
                   source={image.uri}
                   contentFit="contain"
                   style={StyleSheet.absoluteFill}

@@ -1,7 +1,9 @@
 import * as Linking from 'expo-linking';
+import Settings from 'lucide-react-native/icons/settings';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { useCopy } from '@/hooks/app/useCopy';
+import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 
 export function PermissionNotice({ message }: { message: string }) {
@@ -16,10 +18,13 @@ export function PermissionNotice({ message }: { message: string }) {
 
   return (
     <>
-      <Callout
-        tone="warning"
-        message={message}
-        action={{ label: t('media.openSettings'), onPress: openSettings }}
+      <Callout tone="warning" message={message} />
+      <Button
+        variant="secondary"
+        isCompact
+        icon={Settings}
+        label={t('media.openSettings')}
+        onPress={openSettings}
       />
       {areInstructionsVisible && <Callout message={t('media.browserSettingsHint')} />}
     </>
