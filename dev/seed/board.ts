@@ -77,7 +77,7 @@ async function seedModeration(
     return photoId;
   }
 
-  const collector = await createFan(context, { nickname: 'scrapbook' });
+  const collector = await createFan(context, { nickname: 'scrapbook', artistId: sampleFandom.artistId });
   await seedReportedPhoto({ scene: 'stage', caption: 'Scanned from the photobook' }, collector, [
     'copyright',
     'copyright',
@@ -90,7 +90,7 @@ async function seedModeration(
     'portrait',
   ]);
 
-  const reseller = await createFan(context, { nickname: 'ticketdeals' });
+  const reseller = await createFan(context, { nickname: 'ticketdeals', artistId: sampleFandom.artistId });
   const photoId = await seedReportedPhoto(
     { scene: 'album', caption: 'Selling two tickets, message me' },
     reseller,
