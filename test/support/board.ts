@@ -76,3 +76,10 @@ export async function listPhotoIds(server, fan, sort = 'newest') {
 export async function getBalance(server, fan) {
   return (await server.getJson('/me', fan)).points;
 }
+
+export async function setArtistStatus(server, artistId, status) {
+  return server.sendRequest('PUT', `/admin/artists/${artistId}/status`, {
+    caller: await server.createOperator(),
+    body: { status, reason: "At the agency's request" },
+  });
+}
