@@ -35,6 +35,13 @@ create index on photos (user_id);
 alter table artists add foreign key (profile_photo_id) references photos deferrable initially deferred;
 create index on artists (profile_photo_id) where profile_photo_id is not null;
 
+create table daily_photo_posts (
+  user_id uuid not null references users,
+  day_key date not null,
+  post_count integer not null check (post_count > 0),
+  primary key (user_id, day_key)
+);
+
 create table picks (
   photo_id uuid not null references photos on delete cascade,
   user_id uuid not null references users,

@@ -30,6 +30,8 @@ export interface BoardTables {
     monthKey: string;
     createdAt: Date;
   };
+  /** Outlives the photos that it counts, so that deleting a photo frees no rewarded slot. */
+  dailyPhotoPosts: { userId: string; dayKey: DayKey; postCount: number };
   picks: { photoId: string; userId: string; monthKey: string; createdAt: Date };
   /** Recent changes of `photos.picks`, from which a list cursor reconstructs earlier counts. */
   pickChanges: {

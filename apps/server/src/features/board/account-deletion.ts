@@ -31,6 +31,7 @@ export async function deleteUserBoardData(trx: Transaction, userId: string, now:
   );
   for (const artistId of postedArtistIds) await refreshProfileImage(trx, artistId);
 
+  await trx.deleteFrom('dailyPhotoPosts').where('userId', '=', userId).execute();
   await trx
     .deleteFrom('userBlocks')
     .where((eb) => eb.or({ userId, blockedUserId: userId }))

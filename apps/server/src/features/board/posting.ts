@@ -62,7 +62,9 @@ export function postPhoto({ db, clock }: AppContext, userId: string, { artistId,
 
     await assertBoardOpen(trx, artistId);
     const now = clock.now();
-    const isRewarded = await canEarnPhotoReward(trx, user, now);
+    const dayKey = toDayKey(now);
+    const isRewarded = await canEarnPhotoReward(trx, user, dayKey);
+    await incrementDailyPostCount(trx, userId, dayKey);
     const id = await insertPhoto(trx, { artistId, userId, url, caption, width, height }, now);
     if (isRewarded) await settleReward(trx, { id, userId }, 'paid', now);
 

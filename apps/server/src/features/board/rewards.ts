@@ -1,23 +1,51 @@
-import { toDayKey } from '@cheerline/shared/rules/calendar';
+import { toDayKey, type DayKey } from '@cheerline/shared/rules/calendar';
 import {
   isInReversalWindow,
   MAX_REWARDED_PHOTOS_PER_DAY,
   PHOTO_POINTS,
 } from '@cheerline/shared/rules/photos';
-import type { Transaction } from '../../db/database';
+import type { Database, Transaction } from '../../db/database';
 import { applyPointChanges } from '../points/apply-point-changes';
 import { canEarnPoints } from '../points/earning';
-import { countPhotoRewards } from '../points/photo-transactions';
 import type { LockedUser } from '../profile/lock-user';
 import type { PhotoRow } from './locks';
 
-/** Counts the ledger instead of the photos, so that hiding or deleting a photo frees no reward. */
-export async function canEarnPhotoReward(trx: Transaction, user: LockedUser, now: Date): Promise<boolean> {
-  const dayKey = toDayKey(now);
+/** Includes photos that were hidden or deleted since. */
+export async function getDailyPostCount(db: Database, userId: string, dayKey: DayKey): Promise<number> {
+  const row = await db
+    .selectFrom('dailyPhotoPosts')
+    .select('postCount')
+    .where('userId', '=', userId)
+    .where('dayKey', '=', dayKey)
+    .executeTakeFirst();
+  return row?.postCount ?? 0;
+}
+
+export async function canEarnPhotoReward(
+  trx: Transaction,
+  user: LockedUser,
+  dayKey: DayKey,
+): Promise<boolean> {
   return (
     canEarnPoints(user, dayKey) &&
-    (await countPhotoRewards(trx, user.id, dayKey)) < MAX_REWARDED_PHOTOS_PER_DAY
+    (await getDailyPostCount(trx, user.id, dayKey)) < MAX_REWARDED_PHOTOS_PER_DAY
   );
+}
+
+export async function incrementDailyPostCount(
+  trx: Transaction,
+  userId: string,
+  dayKey: DayKey,
+): Promise<void> {
+  await trx
+    .insertInto('dailyPhotoPosts')
+    .values({ userId, dayKey, postCount: 1 })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['userId', 'dayKey'])
+        .doUpdateSet((eb) => ({ postCount: eb('dailyPhotoPosts.postCount', '+', 1) })),
+    )
+    .execute();
 }
 
 export function isRewardReversible(photo: Pick<PhotoRow, 'rewardStatus' | 'createdAt'>, now: Date): boolean {

@@ -9,7 +9,7 @@ import { deletePhoto, postPhoto } from './posting';
 import { reportPhoto } from './reports';
 
 export function createBoardHandlers(context: AppContext): Handlers<typeof boardEndpoints> {
-  const { db, clock } = context;
+  const { db } = context;
   return {
     listPhotos: ({ user, query }) => listPhotos(context, { ...query, viewerId: user.id }),
     getMonthlyWinner: async ({ user, params }) => ({
