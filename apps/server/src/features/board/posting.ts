@@ -8,7 +8,7 @@ import { lockUser } from '../profile/lock-user';
 import { getOpenMonth, lockBoard, lockPhoto } from './locks';
 import { assertBoardOpen } from './photos';
 import { refreshProfileImage } from './profile-image';
-import { canEarnPhotoReward, isRewardReversible, settleReward } from './rewards';
+import { canEarnPhotoReward, incrementDailyPostCount, isRewardReversible, settleReward } from './rewards';
 
 interface PhotoPost {
   artistId: string;
