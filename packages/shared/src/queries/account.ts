@@ -1,3 +1,16 @@
+import { queryOptions } from '@tanstack/react-query';
 import type { ApiClient } from '../api/client';
 
-export const createAccountQueries: (api: ApiClient) => object = () => ({});
+export function createAccountQueries(api: ApiClient) {
+  return {
+    getSettings: () =>
+      queryOptions({ queryKey: ['account', 'settings'], queryFn: () => api.getAccountSettings() }),
+    getInviteCount: () =>
+      queryOptions({ queryKey: ['account', 'inviteCount'], queryFn: () => api.getInviteCount() }),
+    getInvite: (code: string) =>
+      queryOptions({
+        queryKey: ['account', 'invite', code],
+        queryFn: () => api.getInvite({ params: { code } }),
+      }),
+  };
+}

@@ -31,3 +31,4 @@ export const CODE_REQUEST_QUOTA: Quota = {
   windowMs: 15 * millisecondsInMinute,
 };
 export const WRONG_CODE_QUOTA: Quota = { name: 'wrongCode', limit: 20, windowMs: millisecondsInDay };
+export const SMS_QUOTA: Quota = { name: 'sms', limit: 10, windowMs: millisecondsInDay };

@@ -15,22 +15,28 @@ create table users (
   is_new_fan_counted boolean not null default false,
   previous_deletion_day date,
   photo_url text,
+  phone_number text check (phone_number ~ '^[+][0-9]+$'),
   language text not null check (language in ('en', 'ko')),
   terms_version integer not null,
   terms_accepted_at timestamptz not null,
   suspension_reason text,
   push_token text unique,
-  push_session_hash text,
+  push_session_hash text check ((push_session_hash is null) = (push_token is null)),
   is_push_enabled boolean not null default true,
   is_anonymous boolean not null default false,
   created_at timestamptz not null,
   deleted boolean not null default false,
   constraint users_personal_data check (
     num_nulls(email, email_hash, nickname, nickname_key, birth_date, invite_code) = case when deleted then 6 else 0 end
+    and (not deleted or num_nonnulls(photo_url, phone_number, push_token) = 0)
   )
 ) with (fillfactor = 80);
 create index on users (artist_id, id);
-create index on users (invited_by) where invited_by is not null;
+
+create table invite_counts (
+  user_id uuid primary key references users,
+  invite_count integer not null check (invite_count > 0)
+);
 
 create table deleted_identities (
   email_hash text primary key,

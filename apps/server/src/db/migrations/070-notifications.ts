@@ -7,6 +7,7 @@ create table notifications (
   link text not null check (link like '/%'),
   created_at timestamptz not null
 );
+create index on notifications ((audience ->> 'userId'));
 
 create table inbox_items (
   sequence bigint generated always as identity,
@@ -17,4 +18,7 @@ create table inbox_items (
   primary key (notification_id, user_id)
 );
 create index on inbox_items (user_id, sequence);
+create index on inbox_items (user_id) where not is_read;
+
+create index gauge_supporters_by_user_id on gauge_supporters (gauge_id, user_id);
 `;

@@ -22,6 +22,8 @@ export interface AccountTables {
     /** Set on a rejoined account: the KST day on which its address last deleted an account. */
     previousDeletionDay: DayKey | null;
     photoUrl: string | null;
+    /** A verified number in E.164 format. */
+    phoneNumber: string | null;
     language: Language;
     termsVersion: number;
     termsAcceptedAt: Date;
@@ -35,6 +37,8 @@ export interface AccountTables {
     createdAt: Date;
     deleted: Generated<boolean>;
   };
+  /** Successful invites by inviter. It is not a `users` column, so counting needs no second user lock. */
+  inviteCounts: { userId: string; inviteCount: number };
   deletedIdentities: { emailHash: string; deletedAt: Date };
   /** `userId` is null between verification and sign-up. */
   sessions: { tokenHash: string; userId: string | null; inviteCode: string | null; expiresAt: Date };

@@ -3,6 +3,7 @@ import { addHours } from 'date-fns/addHours';
 import type { AppContext } from '../../context';
 import type { Database } from '../../db/database';
 import { PREPARED } from '../../db/prepared-statements';
+import { removePushToken } from '../notifications/push-tokens';
 import { generateToken, hashToken } from './hashing';
 
 /** The account as of authentication. A write re-reads it with `lockUser`. */
@@ -70,14 +71,7 @@ export async function findSession({ db, clock }: AppContext, token: string): Pro
 
 export async function deleteSession(db: Database, { tokenHash, user }: Session): Promise<void> {
   await db.transaction().execute(async (trx) => {
-    if (user) {
-      await trx
-        .updateTable('users')
-        .set({ pushToken: null, pushSessionHash: null })
-        .where('id', '=', user.id)
-        .where('pushSessionHash', '=', tokenHash)
-        .execute();
-    }
+    if (user) await removePushToken(trx, { userId: user.id, sessionHash: tokenHash });
     await trx.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
   });
 }

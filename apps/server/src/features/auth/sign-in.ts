@@ -1,4 +1,4 @@
-import { referralSchema, type Referral } from '@cheerline/shared/api/endpoints/auth';
+import { referralSchema, type CodeChannel, type Referral } from '@cheerline/shared/api/endpoints/auth';
 import { getTranslator, type Language } from '@cheerline/shared/copy';
 import { z } from 'zod';
 import type { AppContext } from '../../context';
@@ -7,6 +7,7 @@ import { composeMail, sendMailNow } from '../mail/mail';
 import { getProfile } from '../profile/profile';
 import { generateToken, hashEmail } from './hashing';
 import { generateSignUpToken, insertSessions } from './sessions';
+import { consumeSmsQuota, getSmsSender, logSmsFailure } from './sms';
 import { issueCode, redeemCode, redeemLinkToken } from './verification-codes';
 
 const SIGN_IN_PURPOSE = {
@@ -15,35 +16,50 @@ const SIGN_IN_PURPOSE = {
 };
 
 function findAccount(db: Database, emailHash: string) {
-  return db.selectFrom('users').select(['id', 'email']).where('emailHash', '=', emailHash).executeTakeFirst();
+  return db
+    .selectFrom('users')
+    .select(['id', 'email', 'phoneNumber'])
+    .where('emailHash', '=', emailHash)
+    .executeTakeFirst();
 }
 
-/** Behaves the same whether or not `email` has an account. */
+/** Behaves the same whether or not `email` has an account, and whether or not that account has a phone number. */
 export async function requestSignIn(
   context: AppContext,
-  { email, ...referral }: { email: string } & Referral,
+  { email, channel, ...referral }: { email: string; channel: CodeChannel } & Referral,
   language: Language,
 ): Promise<void> {
-  const recipientHash = hashEmail(context.settings.secret, email);
-  const account = await findAccount(context.db, recipientHash);
+  const { db, logger, settings } = context;
+  const recipientHash = hashEmail(settings.secret, email);
+  const account = await findAccount(db, recipientHash);
   const { t } = getTranslator(language);
+
+  function sendCodeByMail({ code, linkToken }: { code: string; linkToken: string }): Promise<void> {
+    return sendMailNow(
+      context,
+      composeMail(settings, language, {
+        to: account?.email ?? email,
+        subject: t('auth.mailSubject', { code }),
+        paragraphs: [t('auth.mailBody', { code }), `${settings.publicUrl}/sign-in?linkToken=${linkToken}`],
+      }),
+    );
+  }
+
+  async function sendCodeBySms({ code }: { code: string }): Promise<void> {
+    const sms = getSmsSender(context);
+    await consumeSmsQuota(context, [recipientHash]);
+    if (!account?.phoneNumber) return;
+    // Not awaited, because the provider's latency or failure would reveal that the account has a number.
+    sms
+      .send(account.phoneNumber, t('account.signInSms', { code }))
+      .catch((error: unknown) => logSmsFailure(logger, error));
+  }
 
   await issueCode(context, {
     purpose: SIGN_IN_PURPOSE,
     recipientHash,
     payload: { email, referral },
-    sendCode: ({ code, linkToken }) =>
-      sendMailNow(
-        context,
-        composeMail(context.settings, language, {
-          to: account?.email ?? email,
-          subject: t('auth.mailSubject', { code }),
-          paragraphs: [
-            t('auth.mailBody', { code }),
-            `${context.settings.publicUrl}/sign-in?linkToken=${linkToken}`,
-          ],
-        }),
-      ),
+    sendCode: channel === 'sms' ? sendCodeBySms : sendCodeByMail,
   });
 }
 

@@ -1,5 +1,15 @@
 import type { noticeEndpoints } from '@cheerline/shared/api/endpoints/notices';
 import type { AppContext } from '../../context';
 import type { Handlers } from '../../http/handlers';
+import { getNotice, listNotices } from './notices';
+import { createNotice, updateNotice } from './publishing';
 
-export const createNoticeHandlers: (context: AppContext) => Handlers<typeof noticeEndpoints> = () => ({});
+export function createNoticeHandlers(context: AppContext): Handlers<typeof noticeEndpoints> {
+  return {
+    listNotices: ({ query }) => listNotices(context.db, query),
+    getNotice: ({ params }) => getNotice(context.db, params.id),
+    createNotice: ({ user, body }) => createNotice(context, { operatorId: user.id, ...body }),
+    updateNotice: ({ user, params, body }) =>
+      updateNotice(context, { operatorId: user.id, ...params, ...body }),
+  };
+}

@@ -1,33 +1,27 @@
+import { sql } from 'kysely';
 import type { AppContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { enqueueJob, type JobPayloads } from '../../db/job-queue';
-import type { Audience } from '../../db/tables/notifications';
+import { listRecipientIds, RECIPIENT_BATCH_SIZE } from './recipients';
 
-const BATCH_SIZE = 500;
-
-async function listRecipientIds(
-  trx: Transaction,
-  audience: Audience,
-  afterUserId: string | null,
-): Promise<string[]> {
-  let query = trx
+/** Drops deleted accounts from `userIds`. The lock delays a concurrent deletion, but does not conflict with fills. */
+async function lockActiveUserIds(trx: Transaction, userIds: string[]): Promise<string[]> {
+  const users = await trx
     .selectFrom('users')
     .select('id')
+    .where('id', '=', sql<string>`any(${userIds}::uuid[])`)
     .where('deleted', '=', false)
-    .orderBy('id')
-    .limit(BATCH_SIZE);
-  if (afterUserId !== null) query = query.where('id', '>', afterUserId);
-  if (audience.type === 'user') query = query.where('id', '=', audience.userId);
-  if (audience.type === 'fandom') {
-    const supporterIds = trx
-      .selectFrom('gaugeSupporters')
-      .select('userId')
-      .where('gaugeId', '=', audience.gaugeId ?? null);
-    query = query.where((eb) =>
-      eb.or([eb('artistId', '=', audience.artistId), eb('id', 'in', supporterIds)]),
-    );
-  }
-  return (await query.execute()).map((user) => user.id);
+    .forKeyShare()
+    .execute();
+  return users.map((user) => user.id);
+}
+
+async function addToInboxes(trx: Transaction, notificationId: string, userIds: string[]): Promise<void> {
+  await trx
+    .insertInto('inboxItems')
+    .values(userIds.map((userId) => ({ notificationId, userId })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
 
 /** Adds a notification to one batch of inboxes, then queues that batch's pushes and the next batch. */
@@ -41,17 +35,20 @@ export async function deliverNotification(
       .select('audience')
       .where('id', '=', notificationId)
       .executeTakeFirst();
-    const userIds = notification ? await listRecipientIds(trx, notification.audience, afterUserId) : [];
-    const lastUserId = userIds.at(-1);
-    if (lastUserId === undefined) return;
+    if (!notification) return;
 
-    await trx
-      .insertInto('inboxItems')
-      .values(userIds.map((userId) => ({ notificationId, userId })))
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-    await enqueueJob(trx, 'sendPushBatch', { notificationId, userIds });
-    if (userIds.length === BATCH_SIZE)
-      await enqueueJob(trx, 'deliverNotification', { notificationId, afterUserId: lastUserId });
+    const recipientIds = await listRecipientIds(trx, notification.audience, afterUserId);
+    const userIds = await lockActiveUserIds(trx, recipientIds);
+    if (userIds.length > 0) {
+      await addToInboxes(trx, notificationId, userIds);
+      await enqueueJob(trx, 'sendPushBatch', { notificationId, userIds });
+    } else if (notification.audience.type === 'user') {
+      // It was published while its only recipient was being deleted, and its text is personal data.
+      await trx.deleteFrom('notifications').where('id', '=', notificationId).execute();
+    }
+
+    const lastIdOfFullBatch = recipientIds[RECIPIENT_BATCH_SIZE - 1];
+    if (lastIdOfFullBatch !== undefined)
+      await enqueueJob(trx, 'deliverNotification', { notificationId, afterUserId: lastIdOfFullBatch });
   });
 }

@@ -1,34 +1,6 @@
 import type { NotNull } from 'kysely';
 import type { AppContext } from '../../context';
-import type { Database } from '../../db/database';
 import type { JobPayloads } from '../../db/job-queue';
-
-interface PushRegistration {
-  userId: string;
-  sessionHash: string;
-  pushToken: string | null;
-}
-
-export async function setPushToken(
-  db: Database,
-  { userId, sessionHash, pushToken }: PushRegistration,
-): Promise<void> {
-  if (pushToken !== null) {
-    // A device token belongs to the account that registered it last.
-    await db
-      .updateTable('users')
-      .set({ pushToken: null, pushSessionHash: null })
-      .where('pushToken', '=', pushToken)
-      .where('id', '<>', userId)
-      .execute();
-  }
-  await db
-    .updateTable('users')
-    .set({ pushToken, pushSessionHash: pushToken && sessionHash })
-    .where('id', '=', userId)
-    .where('deleted', '=', false)
-    .execute();
-}
 
 /** Consent is read at send time. A retry sends only the pushes that have not succeeded yet. */
 export async function sendPushBatch(

@@ -1,6 +1,7 @@
 import { ApiError } from '@cheerline/shared/api';
 import type { Profile } from '@cheerline/shared/api/endpoints/profile';
 import type { AppContext } from '../../context';
+import { countSuccessfulInvite } from '../account/invites';
 import { lockActiveArtist } from '../artists/lock-artists';
 import { countNewFan } from '../ranking/new-fans';
 import { lockUser } from './lock-user';
@@ -24,7 +25,10 @@ export function chooseArtist({ db, clock }: AppContext, userId: string, artistId
       .set({ artistId, artistChangedAt: now, ...(isNewFan && { isNewFanCounted: true }) })
       .where('id', '=', userId)
       .execute();
-    if (isNewFan) await countNewFan(trx, artistId, now);
+    if (isNewFan) {
+      await countNewFan(trx, artistId, now);
+      await countSuccessfulInvite(trx, userId);
+    }
     return getProfile(trx, userId, now);
   });
 }

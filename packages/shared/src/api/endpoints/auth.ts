@@ -19,6 +19,9 @@ const inviteCodeInputSchema = createOptionalTextSchema({ maxLength: 32 });
 export const referralSchema = z.object({ inviteCode: z.string().nullable(), artistId: idSchema.nullable() });
 export type Referral = z.output<typeof referralSchema>;
 
+const codeChannelSchema = z.enum(['email', 'sms']);
+export type CodeChannel = z.output<typeof codeChannelSchema>;
+
 const verificationInputSchema = z
   .object({
     email: emailInputSchema.optional(),
@@ -38,10 +41,12 @@ export const authEndpoints = defineEndpoints({
   requestSignIn: {
     method: 'POST',
     path: '/auth/link',
-    summary: 'Sends a one-time sign-in link and code',
+    summary:
+      "Mails a one-time sign-in link and code, or sends the code by SMS to the account's verified number",
     access: 'public',
     body: z.object({
       email: emailInputSchema,
+      channel: codeChannelSchema.default('email'),
       inviteCode: inviteCodeInputSchema,
       artistId: idSchema.nullable().default(null),
     }),
