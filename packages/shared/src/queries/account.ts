@@ -7,6 +7,8 @@ export function createAccountQueries(api: ApiClient) {
       queryOptions({ queryKey: ['account', 'settings'], queryFn: () => api.getAccountSettings() }),
     getInviteCount: () =>
       queryOptions({ queryKey: ['account', 'inviteCount'], queryFn: () => api.getInviteCount() }),
+    getAdminOverview: () =>
+      queryOptions({ queryKey: ['admin', 'overview'], queryFn: () => api.getAdminOverview() }),
     getInvite: (code: string) =>
       queryOptions({
         queryKey: ['account', 'invite', code],

@@ -1,28 +1,29 @@
-import { router } from 'expo-router';
-import Heart from 'lucide-react-native/icons/heart';
-import LogOut from 'lucide-react-native/icons/log-out';
-import Wrench from 'lucide-react-native/icons/wrench';
-import { RowGroup } from '@/components/ui/Card';
+import { AccountActions } from '@/components/account/AccountActions';
+import { MyPageLinks } from '@/components/account/MyPageLinks';
+import { ProfileCard } from '@/components/account/ProfileCard';
+import { IndependenceNote } from '@/components/brand/IndependenceNote';
+import { SuspensionNotice } from '@/components/moderation/SuspensionNotice';
+import { InboxButton } from '@/components/notifications/InboxButton';
 import { TitleHeader } from '@/components/ui/Headers';
-import { MenuRow } from '@/components/ui/MenuRow';
 import { Screen } from '@/components/ui/Screen';
 import { useCopy } from '@/hooks/app/useCopy';
-import { useProfile } from '@/hooks/auth/useProfile';
-import { useSignOut } from '@/hooks/auth/useSignOut';
+import { usePullToRefresh } from '@/hooks/app/usePullToRefresh';
 
 export default function MyPageScreen() {
   const { t } = useCopy();
-  const { nickname, role } = useProfile();
-  const signOut = useSignOut();
+  const refresh = usePullToRefresh();
   return (
-    <Screen header={<TitleHeader eyebrow={t('common.tabMy')} title={nickname} />}>
-      <RowGroup>
-        <MenuRow icon={Heart} title={t('artists.changeTitle')} onPress={() => router.push('/pick-artist')} />
-        {role === 'operator' && (
-          <MenuRow icon={Wrench} title={t('admin.title')} onPress={() => router.push('/admin')} />
-        )}
-        <MenuRow icon={LogOut} title={t('auth.signOut')} onPress={() => signOut.mutate()} />
-      </RowGroup>
+    <Screen
+      header={
+        <TitleHeader eyebrow={t('account.eyebrow')} title={t('account.title')} trailing={<InboxButton />} />
+      }
+      refresh={refresh}
+    >
+      <SuspensionNotice />
+      <ProfileCard />
+      <MyPageLinks />
+      <AccountActions />
+      <IndependenceNote />
     </Screen>
   );
 }

@@ -1,26 +1,33 @@
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import { RowGroup } from '@/components/ui/Card';
+import { QueueLinks } from '@/components/admin/QueueLinks';
+import { ToolLinks } from '@/components/admin/ToolLinks';
+import { Callout } from '@/components/ui/Callout';
 import { BackHeader } from '@/components/ui/Headers';
-import { MenuRow } from '@/components/ui/MenuRow';
+import { StaleDataNotice } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
 import { useCopy } from '@/hooks/app/useCopy';
+import { useFocusSubscription } from '@/hooks/app/useFocusSubscription';
+import { usePullToRefresh } from '@/hooks/app/usePullToRefresh';
+import { queries } from '@/lib/api/client';
 
 export default function AdminScreen() {
   const { t } = useCopy();
+  const refresh = usePullToRefresh();
+  const overviewQuery = useQuery({ ...queries.account.getAdminOverview(), ...useFocusSubscription() });
+  const overview = overviewQuery.data;
   return (
-    <Screen header={<BackHeader title={t('admin.title')} fallback="/my" />}>
-      <Section title={t('admin.queues')}>
-        <RowGroup>
-          <MenuRow
-            icon={UserPlus}
-            title={t('artistRequests.queueTitle')}
-            description={t('artistRequests.queueHint')}
-            onPress={() => router.push('/admin/artist-requests')}
-          />
-        </RowGroup>
-      </Section>
+    <Screen header={<BackHeader title={t('admin.title')} fallback="/my" />} refresh={refresh}>
+      <StaleDataNotice query={overviewQuery} />
+      {overview && overview.lateCloseDay !== null && (
+        <Callout
+          tone="error"
+          message={t('admin.lateClose', { dayKey: overview.lateCloseDay })}
+          action={{ label: t('admin.viewLateClose'), onPress: () => router.push('/admin/closes') }}
+        />
+      )}
+      <QueueLinks waitingCounts={overview?.waitingCounts} />
+      <ToolLinks />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { useProfileSync } from '@/hooks/auth/useProfileSync';
 import { persistOptions, queryClient } from '@/lib/api/query-client';
 import { useDeviceServices } from '@/providers/device-services';
 import { colors, sizes } from '@/theme';
+import { PushListener } from '../notifications/PushListener';
 import { Toast } from '../ui/Toast';
 
 function ProfileSync() {
@@ -24,6 +25,7 @@ export function AppShell({ children }: { children: ReactNode }) {
     <GestureHandlerRootView style={styles.window}>
       <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
         <ProfileSync />
+        <PushListener />
         <View style={styles.column}>
           {children}
           {ads?.Overlay && <ads.Overlay />}

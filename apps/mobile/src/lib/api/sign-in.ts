@@ -1,11 +1,12 @@
+import type { CodeChannel } from '@cheerline/shared/api/endpoints/auth';
 import { useEntryLinkStore } from '../stores/entry-link';
 import { useTokenStore } from '../stores/session';
 import { api } from './client';
 import { beginSession } from './session';
 
-export async function requestSignIn(email: string): Promise<void> {
+export async function requestSignIn(email: string, channel: CodeChannel = 'email'): Promise<void> {
   const { inviteCode, artistId } = useEntryLinkStore.getState();
-  await api.requestSignIn({ body: { email, inviteCode, artistId } });
+  await api.requestSignIn({ body: { email, channel, inviteCode, artistId } });
 }
 
 export async function verifySignIn(

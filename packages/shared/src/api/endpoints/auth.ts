@@ -13,7 +13,7 @@ import {
 } from '../schemas';
 import { profileSchema } from './profile';
 
-const inviteCodeInputSchema = createOptionalTextSchema({ maxLength: 32 });
+export const inviteCodeInputSchema = createOptionalTextSchema({ maxLength: 32 });
 
 /** The link that brought a visitor. It is stored with the code, so it survives a change of device. */
 export const referralSchema = z.object({ inviteCode: z.string().nullable(), artistId: idSchema.nullable() });

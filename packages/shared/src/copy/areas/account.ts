@@ -54,7 +54,6 @@ const smsCopy = {
     ko: '번호를 인증하면 로그인 코드를 문자로 받을 수 있어요. 다른 용도로는 쓰지 않아요.',
   },
   phoneLabel: { en: 'Mobile number', ko: '휴대폰 번호' },
-  newPhoneLabel: { en: 'New mobile number', ko: '새 휴대폰 번호' },
   phonePlaceholder: { en: '010-0000-0000', ko: '010-0000-0000' },
   phoneFormatHint: {
     en: 'Outside Korea, start with + and the country code.',

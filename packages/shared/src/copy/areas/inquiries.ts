@@ -31,8 +31,8 @@ export const inquiryCopy = {
     ko: '답변은 이 화면과 알림함에서 볼 수 있어요. 푸시 알림은 설정에서 켤 수 있어요.',
   },
   queueTitle: { en: 'Inquiries', ko: '문의' },
-  queueEmptyTitle: { en: 'No inquiries waiting', ko: '대기 중인 문의가 없어요' },
-  queueEmptyBody: {
+  openEmptyTitle: { en: 'No inquiries waiting', ko: '대기 중인 문의가 없어요' },
+  openEmptyBody: {
     en: 'New inquiries appear here, oldest first.',
     ko: '새 문의는 오래된 순서로 여기에 표시돼요.',
   },
