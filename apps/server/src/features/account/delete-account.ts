@@ -3,6 +3,7 @@ import type { AppContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import { hashEmail } from '../auth/hashing';
+import { deleteUserBoardData } from '../board/account-deletion';
 import { deletePersonalNotifications } from '../notifications/inbox';
 import { lockUser } from '../profile/lock-user';
 import { getProfile } from '../profile/profile';
@@ -34,6 +35,7 @@ const PERSONAL_TABLES = [
   'artistRequests',
   'inboxItems',
   'missionLogs',
+  'seenWins',
   'inviteCounts',
 ] as const;
 
@@ -52,6 +54,7 @@ export function deleteAccount({ db, clock, settings }: AppContext, userId: strin
     await lockUser(trx, userId);
     const now = clock.now();
     const emailHash = hashEmail(settings.secret, (await getProfile(trx, userId, now)).email);
+    await deleteUserBoardData(trx, userId, now);
 
     // Clearing unique columns waits for, then blocks, inserts that reference this row. It must precede the
     // deletes below, or a concurrent sign-in or notification delivery could add a row that they miss.

@@ -1,5 +1,8 @@
 import type { adminEndpoints } from '@cheerline/shared/api/endpoints/admin';
 import type { AppContext } from '../../context';
 import type { Handlers } from '../../http/handlers';
+import { getAdminOverview } from './overview';
 
-export const createAdminHandlers: (context: AppContext) => Handlers<typeof adminEndpoints> = () => ({});
+export function createAdminHandlers(context: AppContext): Handlers<typeof adminEndpoints> {
+  return { getAdminOverview: () => getAdminOverview(context) };
+}

@@ -31,6 +31,11 @@ async function applyEdit(
     .set({ title, body, revision: revision + 1, editedAt: now })
     .where('id', '=', id)
     .execute();
+  await trx
+    .updateTable('notifications')
+    .set({ title: { en: title, ko: title } })
+    .where('id', '=', id)
+    .execute();
   await recordOperatorAction(trx, { operatorId, action: 'updateNotice', subjectId: id, createdAt: now });
   return getNotice(trx, id);
 }
@@ -55,6 +60,8 @@ export function createNotice(
     if (!insertedRow) return applyEdit(trx, { operatorId, id, revision: 1, title, body }, now);
 
     await publishNotification(trx, {
+      // The notification shares the notice's id, so that an edit can find it.
+      id,
       audience: { type: 'everyone' },
       title: { en: title, ko: title },
       body: localize('notices.notificationBody'),
