@@ -1,4 +1,5 @@
 import {
+  chooseArtist,
   getButton,
   getVisibleText,
   openTab,
@@ -15,6 +16,27 @@ test('acceptance 1: sign-up is blocked at age 13', async ({ page, server }) => {
 
   await expect(page.getByRole('alert')).toHaveText('You must be 14 or older to join Cheerline.');
   expect(await server.db.selectFrom('users').select('id').execute()).toEqual([]);
+});
+
+test('acceptance 9: a fan who deletes their account and rejoins is no new fan', async ({ page, server }) => {
+  const artistId = await server.createArtist();
+  async function joinFandom(email) {
+    await signInWithCode(page, server, email);
+    await submitSignUpForm(page);
+    await chooseArtist(page, 'Mint Parade');
+    await openTab(page, 'My');
+  }
+  await page.goto('/');
+  await joinFandom('fan@example.com');
+  expect((await server.getJson(`/gauge/${artistId}`)).newFansToday).toBe(1);
+
+  await getButton(page, 'Delete account').click();
+  await page.getByRole('checkbox').check();
+  await getButton(page, 'Delete my account').click();
+  await expect(page.getByRole('status')).toHaveText('Your account has been deleted.');
+
+  await joinFandom('fan@example.com');
+  expect((await server.getJson(`/gauge/${artistId}`)).newFansToday).toBe(1);
 });
 
 test('acceptance 12: an approved request lists the artist and sends a push', async ({
