@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { allocateToRounds, calculatePercent } from './gauge';
+import { advanceGauge, allocateToRounds, calculatePercent } from './gauge';
 
 test('overflow opens later rounds with the next target', () => {
   expect(allocateToRounds({ round: 1, target: 5000, filled: 4900 }, 1300, 1000)).toEqual({
@@ -30,4 +30,15 @@ test('allocations sum to the amount', () => {
 
 test('a gauge one point short reads 99.9 percent', () => {
   expect(calculatePercent({ filled: 999_999, target: 1_000_000 })).toBe(99.9);
+});
+
+test('a later round advances a gauge although it holds fewer points', () => {
+  const progress = { round: 2, target: 2000, filled: 5 };
+  expect(advanceGauge({ round: 1, target: 1000, filled: 900 }, progress)).toEqual(progress);
+});
+
+test('earlier progress leaves a gauge unchanged', () => {
+  const gauge = { round: 2, target: 1000, filled: 5 };
+  expect(advanceGauge(gauge, { round: 2, target: 1000, filled: 4 })).toBe(gauge);
+  expect(advanceGauge(gauge, { round: 1, target: 1000, filled: 900 })).toBe(gauge);
 });

@@ -2,7 +2,13 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useCopy } from '@/hooks/app/useCopy';
 import { colors, radii } from '@/theme';
 import { AppText } from '../ui/AppText';
@@ -14,6 +20,8 @@ const TERMINUS_SIZE = 36;
 const TRAIN_SIZE = 38;
 const TRACK_HEIGHT = 10;
 const LABEL_WIDTH = 48;
+const FINAL_SEGMENT_PERCENTS = [75, 100];
+const MAX_TRAIN_OFFSET = (TERMINUS_SIZE + TRAIN_SIZE) / 2;
 
 const PALETTES = {
   light: {
@@ -44,8 +52,18 @@ export function GaugeLine({ percent, isDark }: { percent: number; isDark?: boole
     if (percent < position.get()) position.set(0);
     position.set(withTiming(percent, { duration: TRAVEL_DURATION_MS }));
   }, [percent, position]);
-  const travelledStyle = useAnimatedStyle(() => ({ width: `${position.get()}%` }));
-  const trainStyle = useAnimatedStyle(() => ({ left: `${position.get()}%` }));
+  // The offset makes the train stop beside the terminus instead of covering it.
+  const trainOffset = useDerivedValue(() =>
+    interpolate(position.get(), FINAL_SEGMENT_PERCENTS, [0, MAX_TRAIN_OFFSET], 'clamp'),
+  );
+  const travelledStyle = useAnimatedStyle(() => ({
+    width: `${position.get()}%`,
+    paddingRight: trainOffset.get(),
+  }));
+  const trainStyle = useAnimatedStyle(() => ({
+    left: `${position.get()}%`,
+    transform: [{ translateX: -trainOffset.get() }],
+  }));
 
   return (
     <View
@@ -58,7 +76,9 @@ export function GaugeLine({ percent, isDark }: { percent: number; isDark?: boole
       style={styles.line}
     >
       <View style={[styles.track, { backgroundColor: palette.remaining }]} />
-      <Animated.View style={[styles.track, { backgroundColor: palette.travelled }, travelledStyle]} />
+      <Animated.View style={[styles.track, travelledStyle]}>
+        <View style={[styles.travelledTrack, { backgroundColor: palette.travelled }]} />
+      </Animated.View>
       {STOP_PERCENTS.map((stopPercent) => (
         <View key={stopPercent} style={[styles.station, { left: `${stopPercent}%` }]}>
           <View
@@ -101,6 +121,7 @@ export function GaugeLine({ percent, isDark }: { percent: number; isDark?: boole
 const styles = StyleSheet.create({
   line: { height: TRAIN_SIZE + 20, marginLeft: STOP_SIZE / 2, marginRight: TERMINUS_SIZE / 2 },
   track: { position: 'absolute', top: (TRAIN_SIZE - TRACK_HEIGHT) / 2, width: '100%', height: TRACK_HEIGHT },
+  travelledTrack: { height: TRACK_HEIGHT },
   station: {
     position: 'absolute',
     width: LABEL_WIDTH,

@@ -18,7 +18,7 @@ export function HomeGauge({ artistId }: { artistId: string }) {
   return (
     <>
       <DailyResultCard artistId={artistId} />
-      <LiveGaugeCard artistId={artistId}>
+      <LiveGaugeCard key={artistId} artistId={artistId}>
         <Button
           requiresNetwork
           label={t('gauge.fillAction', { balance: points })}

@@ -33,15 +33,21 @@ export function useLiveGauge(artistId: string) {
   const isForeground = useIsForeground();
   const isOnline = useIsOnline();
   const isLive = useIsGaugeLive(artistId);
-  const query = useQuery({
-    ...queries.gauge.getOpen(artistId),
-    subscribed,
-    refetchInterval: isLive ? LIVE_REFETCH_INTERVAL_MS : FALLBACK_REFETCH_INTERVAL_MS,
-  });
+  const query = useQuery({ ...queries.gauge.getOpen(artistId), subscribed });
+  const { refetch } = query;
 
   // An event can only advance a gauge that is already cached.
   const shouldStream = subscribed && isForeground && isOnline && query.data !== undefined;
   useEffect(() => (shouldStream ? subscribeToGauge(artistId) : undefined), [artistId, shouldStream]);
+
+  // The `refetchInterval` option restarts on every cache write, so it would never fire for a busy gauge.
+  useEffect(() => {
+    if (!shouldStream) return;
+    const intervalMs = isLive ? LIVE_REFETCH_INTERVAL_MS : FALLBACK_REFETCH_INTERVAL_MS;
+    const timer = setInterval(() => void refetch({ cancelRefetch: false }), intervalMs);
+    return () => clearInterval(timer);
+  }, [shouldStream, isLive, refetch]);
+
   useRoundAdvanceInvalidation(query.data);
   return query;
 }

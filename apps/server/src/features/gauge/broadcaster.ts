@@ -7,6 +7,8 @@ import type { AppContext } from '../../context';
 import { readProgressByArtist } from './gauge';
 
 const POLL_INTERVAL_MS = 400;
+/** A query on a dead connection can hang for minutes, so the next poll stops waiting for it. */
+const POLL_TIMEOUT_MS = 10_000;
 const MAX_WATCHER_COUNT = 10_000;
 const RETRY_AFTER_SECONDS = 30;
 const HEARTBEAT = Buffer.from(': heartbeat\n\n');
@@ -66,7 +68,7 @@ export function createGaugeBroadcaster(
     let isFailing = false;
     while (watcherCount > 0 && !isClosed) {
       try {
-        await pollGauges();
+        await Promise.race([pollGauges(), setTimeout(POLL_TIMEOUT_MS, undefined, { ref: false })]);
         isFailing = false;
       } catch (error) {
         if (!isFailing) logger.warn({ err: error }, 'Gauge poll failed');

@@ -36,7 +36,7 @@ export async function listLatestEntries(
       'amount',
       'userId',
       'createdAt',
-      selectSupporter('entries.userId'),
+      selectSupporter('entries.userId', viewerId),
     ])
     .orderBy('entries.id', 'desc')
     .limit(LATEST_ENTRY_COUNT)

@@ -4,11 +4,13 @@ import type { Database } from '../../db/database';
 
 const TOP_SUPPORTER_COUNT = 10;
 
-/** Selects the fan in `userIdColumn`. An anonymous fan is null, since even an id would identify them. */
-export function selectSupporter(userIdColumn: string) {
+/** Selects the fan in `userIdColumn`, or null when `viewerId` must not see them; even an id would identify them. */
+export function selectSupporter(userIdColumn: string, viewerId: string) {
   return sql<Supporter>`(
     select json_build_object('id', id, 'name', nickname, 'imageUrl', photo_url) from users
-    where users.id = ${sql.ref(userIdColumn)} and not is_anonymous and not deleted
+    where users.id = ${sql.ref(userIdColumn)} and not is_anonymous and not deleted and not exists (
+      select from user_blocks where user_blocks.user_id = ${viewerId} and blocked_user_id = users.id
+    )
   )`.as('supporter');
 }
 
@@ -20,7 +22,7 @@ export async function listTopSupporters(
 ): Promise<TopSupporter[]> {
   const rows = await db
     .selectFrom('gaugeSupporters')
-    .select(['userId', 'amount', selectSupporter('gaugeSupporters.userId')])
+    .select(['userId', 'amount', selectSupporter('gaugeSupporters.userId', viewerId)])
     .where('gaugeId', '=', gaugeId)
     .orderBy('amount', 'desc')
     .orderBy('userId')

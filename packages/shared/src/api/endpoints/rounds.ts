@@ -6,7 +6,7 @@ import { gaugeParamsSchema, gaugeProgressSchema } from './gauge';
 
 export const roundNumberSchema = z.int32().min(1);
 
-/** Null for an anonymous fan and for a deleted account. */
+/** Null for an anonymous fan, a deleted account and a fan whom the viewer has blocked. */
 const supporterSchema = z
   .object({ id: idSchema, name: z.string(), imageUrl: z.string().nullable() })
   .nullable();

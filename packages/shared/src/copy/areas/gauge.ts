@@ -25,7 +25,7 @@ export const gaugeCopy = {
   shareLink: { en: 'Share link', ko: '링크 공유' },
   shareImage: { en: 'Share image', ko: '이미지 공유' },
   shareLinkHint: {
-    en: 'The link opens this gauge for anyone, with or without an account.',
+    en: 'Anyone can open the link, even without an account.',
     ko: '가입하지 않은 친구도 링크로 이 게이지를 볼 수 있어요.',
   },
   cardEyebrow: { en: 'Next stop: a subway ad', ko: '다음 역은 지하철 광고' },

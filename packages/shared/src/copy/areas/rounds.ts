@@ -5,7 +5,7 @@ export const roundCopy = {
   allRounds: { en: 'All rounds', ko: '전체 라운드' },
   allRoundsHint: { en: 'Open and completed', ko: '진행 중인 라운드와 지난 라운드' },
   detailsLink: { en: 'Round {{round}} in detail', ko: '{{round}}라운드 자세히 보기' },
-  detailsLinkHint: { en: 'Where every point came from', ko: '포인트가 어디서 모였는지 확인해요' },
+  detailsLinkHint: { en: 'Where every point came from', ko: '포인트가 모인 내역' },
   open: { en: 'In progress', ko: '진행 중' },
   completed: { en: 'Ad won', ko: '광고 확정' },
   openSince: { en: 'Since {{openedOn, date}}', ko: '{{openedOn, date}} 시작' },
