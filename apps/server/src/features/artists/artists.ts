@@ -24,10 +24,14 @@ export function getArtist(db: Database, artistId: string): Promise<Artist> {
   return selectArtists(db).where('id', '=', artistId).executeTakeFirstOrThrow(createNotFoundError);
 }
 
-export async function listActiveArtists(db: Database, { cursor, limit }: PageQuery): Promise<Page<Artist>> {
+export async function listArtists(
+  db: Database,
+  status: Artist['status'],
+  { cursor, limit }: PageQuery,
+): Promise<Page<Artist>> {
   const afterId = decodeCursor(cursor, idSchema);
   let query = selectArtists(db)
-    .where('status', '=', 'active')
+    .where('status', '=', status)
     .orderBy('identityKey')
     .orderBy('id')
     .limit(limit + 1);

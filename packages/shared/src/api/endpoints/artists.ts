@@ -10,6 +10,7 @@ import {
   idParamsSchema,
   idSchema,
   pageQuerySchema,
+  reasonInputSchema,
 } from '../schemas';
 
 const MAX_ARTIST_NAME_LENGTH = 40;
@@ -30,6 +31,12 @@ export const aliasesInputSchema = z
     (typeof input === 'string' ? input.split(/[,，、\n]/) : input).filter((alias) => alias.trim()),
   )
   .pipe(z.array(artistNameInputSchema).max(MAX_ALIAS_COUNT));
+
+export const artistCorrectionInputSchema = artistDetailsInputSchema.extend({
+  aliases: aliasesInputSchema,
+  reason: reasonInputSchema,
+});
+export type ArtistCorrection = z.output<typeof artistCorrectionInputSchema>;
 
 /** The fields that a row or card needs to show an artist. */
 export const artistSummarySchema = z.object({
@@ -64,6 +71,32 @@ export const artistEndpoints = defineEndpoints({
     summary: 'Returns one artist, with the public reason when it is hidden',
     access: 'public',
     params: idParamsSchema,
+    response: artistSchema,
+  },
+  listHiddenArtists: {
+    method: 'GET',
+    path: '/admin/hidden-artists',
+    summary: 'Lists hidden artists by name',
+    access: 'operator',
+    query: pageQuerySchema,
+    response: createPageSchema(artistSchema),
+  },
+  correctArtist: {
+    method: 'PUT',
+    path: '/admin/artists/:id',
+    summary: "Corrects an artist's details and aliases, with a public reason",
+    access: 'operator',
+    params: idParamsSchema,
+    body: artistCorrectionInputSchema,
+    response: artistSchema,
+  },
+  setArtistStatus: {
+    method: 'PUT',
+    path: '/admin/artists/:id/status',
+    summary: 'Hides or restores an artist, with a public reason',
+    access: 'operator',
+    params: idParamsSchema,
+    body: z.object({ status: artistSchema.shape.status, reason: reasonInputSchema }),
     response: artistSchema,
   },
 });
