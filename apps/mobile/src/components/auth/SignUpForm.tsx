@@ -5,6 +5,7 @@ import { useApiForm } from '@/hooks/forms/useApiForm';
 import { api } from '@/lib/api/client';
 import { setProfile } from '@/lib/api/session';
 import { useEntryLinkStore } from '@/lib/stores/entry-link';
+import { LegalLinks } from '../policy/LegalLinks';
 import { CheckboxField } from '../ui/ChoiceFields';
 import { DateField, InputField } from '../ui/InputField';
 import { Column } from '../ui/Layout';
@@ -35,6 +36,7 @@ export function SignUpForm() {
         label={t('auth.birthDateLabel')}
         hint={t('auth.birthDateHint')}
       />
+      <LegalLinks />
       <CheckboxField {...form.bindField('acceptedTerms')} label={t('auth.acceptTerms')} />
       <SubmitButton form={form} label={t('auth.createAccount')} />
       <TextButton label={t('auth.useAnotherEmail')} color="quiet" onPress={() => signOut.mutate()} />
