@@ -1,0 +1,47 @@
+import { addDays } from '@cheerline/shared/rules/calendar';
+import { useDayKey } from '@/hooks/app/useServerClock';
+import { useOwnArtist } from '@/hooks/artists/useOwnArtist';
+import { useProfile } from '@/hooks/auth/useProfile';
+import { useDayRankingQuery, useStandingQuery } from '@/hooks/ranking/useRankingQueries';
+import { NoArtistState } from '../artists/NoArtistState';
+import { HiddenArtistNotice } from '../independence/HiddenArtistNotice';
+import { CardPlaceholder } from '../ui/Placeholders';
+import { QueryFallback } from '../ui/QueryView';
+import { BonusCard } from './BonusCard';
+import { CountingNotice } from './CountingNotice';
+import { RankingList } from './RankingList';
+
+function OwnStanding({ artistId, isListLoaded }: { artistId: string; isListLoaded: boolean }) {
+  const artist = useOwnArtist();
+  const standingQuery = useStandingQuery(artistId);
+  const standing = standingQuery.data;
+  if (!standing) {
+    const placeholder = <CardPlaceholder bodyHeight={104} />;
+    // Until it loads, the list shows the offline or error state for both.
+    return isListLoaded ? <QueryFallback query={standingQuery} placeholder={placeholder} /> : placeholder;
+  }
+  if (standing.isHidden) return artist && <HiddenArtistNotice artist={artist} />;
+  return (
+    <>
+      {standing.isCounting && <CountingNotice dayKey={addDays(standing.dayKey, -1)} />}
+      <BonusCard artistId={artistId} standing={standing} />
+    </>
+  );
+}
+
+export function TodayRanking() {
+  const { artistId } = useProfile();
+  const rankingQuery = useDayRankingQuery(useDayKey());
+  return (
+    <RankingList
+      query={rankingQuery}
+      header={
+        artistId === null ? (
+          <NoArtistState />
+        ) : (
+          <OwnStanding artistId={artistId} isListLoaded={rankingQuery.data !== undefined} />
+        )
+      }
+    />
+  );
+}
