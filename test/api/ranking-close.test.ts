@@ -1,6 +1,8 @@
 import { lockArtists } from '@cheerline/server/features/artists/lock-artists';
 import { lockUser } from '@cheerline/server/features/profile/lock-user';
 import { closeDueDays } from '@cheerline/server/features/ranking/close-days';
+import { addDays } from '@cheerline/shared/rules/calendar';
+import fc from 'fast-check';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { test } from '../support/api-test';
@@ -156,4 +158,24 @@ test('the close gives a new-fan bonus that is missing', async ({ server }) => {
   expect(await listBonusEntries(server, 'newFanBonus')).toEqual([
     { artistId, amount: 30_000, dayKey: START_DAY },
   ]);
+});
+
+test('the bonuses of 25 generated days with ties and gaps match a brute-force model', async ({ server }) => {
+  const fans = await createFandoms(server, 5);
+  const amountsByDay = fc.sample(fc.tuple(...fans.map(() => fc.nat(3))), { seed: 1, numRuns: 25 });
+  await fillAndCloseDays(server, fans, ...amountsByDay);
+
+  const ranksByDay = amountsByDay.map((amounts) =>
+    amounts.map((own) => (own === 0 ? null : 1 + amounts.filter((other) => other > own).length)),
+  );
+  const expectedBonuses = ranksByDay.flatMap((ranks, dayIndex) =>
+    fans
+      .filter(
+        (_fan, index) => ranks[index] !== null && ranks[index] < (ranksByDay[dayIndex - 1]?.[index] ?? 0),
+      )
+      .map((fan) => `${addDays(START_DAY, dayIndex)} ${fan.artistId}`),
+  );
+  const bonuses = (await listBonusEntries(server)).map((entry) => `${entry.dayKey} ${entry.artistId}`);
+  expect(expectedBonuses).not.toEqual([]);
+  expect(bonuses.sort()).toEqual(expectedBonuses.sort());
 });

@@ -9,7 +9,7 @@ export interface ChartSize {
 }
 
 /** Keeps the markers inside the drawing area. */
-export const CHART_INSET = 9;
+const CHART_INSET = 9;
 
 /** Lays out two or more consecutive days with the best rank on top. Returns null when no day has a rank. */
 export function layOutRankChart(days: ChartDay[], { width, height }: ChartSize) {
