@@ -55,7 +55,8 @@ function planSamplePoints(rivals: SeedFandom[]): number[] {
       .sort((first, second) => second - first);
     return Math.max(rivalPoints[rank - 2]! - SAMPLE_POINTS_TO_NEXT_RANK, rivalPoints[rank - 1]!);
   });
-  const bonusCount = SAMPLE_RANKS.filter((rank, dayIndex) => rank < (SAMPLE_RANKS[dayIndex - 1] ?? 0)).length;
+  const closedRanks = SAMPLE_RANKS.slice(0, -1);
+  const bonusCount = closedRanks.filter((rank, dayIndex) => rank < (closedRanks[dayIndex - 1] ?? 0)).length;
   const fanPoints =
     SAMPLE_OPEN_ROUND * DEFAULT_GAUGE_TARGET - SAMPLE_GAUGE_REMAINDER - bonusCount * RANK_BONUS_POINTS;
   return pointsByDay.with(SAMPLE_RANKS.indexOf(1), fanPoints - sumValues(pointsByDay));

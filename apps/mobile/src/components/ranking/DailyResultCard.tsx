@@ -43,7 +43,7 @@ export function DailyResultCard({ artistId }: { artistId: string }) {
     dailyResultStore.persist.onFinishHydration,
     dailyResultStore.persist.hasHydrated,
   );
-  if (!standing || !isHydrated) return null;
+  if (!standing || standing.isHidden || !isHydrated) return null;
 
   const yesterday = addDays(standing.dayKey, -1);
   if (standing.isCounting) return <CountingNotice dayKey={yesterday} />;

@@ -65,7 +65,7 @@ function NewFanTile({ artistId }: { artistId: string }) {
         </AppText>
       ) : (
         <AppText variant="caption" color="quiet">
-          {t('ranking.newFanGoal', values)} ·{' '}
+          {t('ranking.newFanGoal', values)}&nbsp;·{' '}
           <AppText variant="label" color="accent">
             {t('ranking.invite')}
           </AppText>

@@ -9,7 +9,7 @@ import { Column, Row } from '../ui/Layout';
 import { layOutRankChart, type ChartDay, type ChartLayout } from './chart-layout';
 
 const CHART_HEIGHT = 140;
-const SPARKLINE_SIZE = { width: 104, height: 56 };
+const SPARKLINE_SIZE = { width: 92, height: 56 };
 const BONUS_MARKER_RADIUS = 5;
 const MARKER_RADIUS = 2.5;
 

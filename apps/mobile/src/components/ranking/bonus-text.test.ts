@@ -17,11 +17,11 @@ const FAN_MINIMUM = { fanCount: 3, points: 0 };
 const STATES = [
   [
     { points: 600, previousRank: 3 },
-    'Finish 2nd or better to get it. We are 100P clear.',
+    'Finish 2nd or better to get it.\nWe are 100P clear.',
     'On course for +20,000P',
   ],
   [{ points: 500, previousRank: 3 }, 'We are tied', 'On course for +20,000P'],
-  [{ points: 600, previousRank: 2 }, 'Finish 1st to get it. It takes 300P more.', '300P to the bonus'],
+  [{ points: 600, previousRank: 2 }, 'Finish 1st to get it.\nIt takes 300P more.', '300P to the bonus'],
   [{ points: 0, previousRank: 3 }, 'It takes 500P more.', '500P to the bonus'],
   [
     { points: 600, previousRank: 3, minimum: FAN_MINIMUM },

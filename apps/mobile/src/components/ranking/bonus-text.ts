@@ -18,11 +18,12 @@ export function describeProjection({ t }: Translator, projection: BonusProjectio
   const { goal, status } = projection;
   if (!goal) return t(`ranking.noGoal.${getNoGoalReason(projection)}`, { bonus: RANK_BONUS_POINTS });
 
-  const sentences = [t(goal.rank === 1 ? 'ranking.goalFirst' : 'ranking.goalRank', goal)];
+  const goalText = t(goal.rank === 1 ? 'ranking.goalFirst' : 'ranking.goalRank', goal);
+  const sentences: string[] = [];
   if (status === 'eligible') sentences.push(t(goal.margin > 0 ? 'ranking.margin' : 'ranking.noMargin', goal));
   if (goal.pointsNeeded > 0) sentences.push(t('ranking.pointsNeeded', goal));
   if (goal.fansNeeded > 0) sentences.push(t('ranking.fansNeeded', { count: goal.fansNeeded }));
-  return sentences.join(' ');
+  return `${goalText}\n${sentences.join(' ')}`;
 }
 
 /** The one-line form for Home and the Fill sheet. */
