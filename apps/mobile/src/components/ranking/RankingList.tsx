@@ -2,9 +2,10 @@ import type { RankingPage } from '@cheerline/shared/api/endpoints/ranking';
 import { describeBonusMinimum } from '@cheerline/shared/copy/bonus-minimum';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useCopy } from '@/hooks/app/useCopy';
 import { useOptionalProfile } from '@/hooks/auth/useProfile';
+import { useRowVisibility } from '@/hooks/ranking/useRowVisibility';
 import { AppText } from '../ui/AppText';
 import { Callout } from '../ui/Callout';
 import { PagedList } from '../ui/PagedList';
@@ -31,13 +32,11 @@ export function RankingList({ query, header, footer }: RankingListProps) {
   const translator = useCopy();
   const { t } = translator;
   const ownArtistId = useOptionalProfile()?.artistId ?? null;
-  // Indexes rather than ids, because the list reports no change when visible rows only swap places.
-  const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[] | null>(null);
 
   const day = query.data?.pages[0];
   const entries = query.data?.pages.flatMap((page) => page.items) ?? [];
   const ownIndex = entries.findIndex((entry) => entry.artistId === ownArtistId);
-  const isOwnRowVisible = visibleIndexes === null ? ownIndex !== -1 : visibleIndexes.includes(ownIndex);
+  const ownRow = useRowVisibility(ownIndex);
 
   return (
     <>
@@ -46,9 +45,7 @@ export function RankingList({ query, header, footer }: RankingListProps) {
         header={header}
         getKey={(entry) => entry.artistId}
         renderItem={(entry) => <RankingRow entry={entry} isOwn={entry.artistId === ownArtistId} />}
-        onViewableItemsChanged={({ viewableItems }) =>
-          setVisibleIndexes(viewableItems.map((item) => item.index))
-        }
+        onViewableItemsChanged={ownRow.onViewableItemsChanged}
         emptyState={day && <EmptyRanking phase={day.phase} />}
         footer={
           <>
@@ -64,7 +61,7 @@ export function RankingList({ query, header, footer }: RankingListProps) {
           </>
         }
       />
-      {day && ownArtistId !== null && entries.length > 0 && !isOwnRowVisible && (
+      {day && ownArtistId !== null && entries.length > 0 && !ownRow.isVisible && (
         <PinnedRow entry={day.pinnedEntry} />
       )}
     </>
