@@ -16,7 +16,8 @@ export async function assertBoardOpen(db: Database, artistId: string): Promise<v
 
 /** A condition on the `photos` row of the enclosing query. */
 export function buildIsPicked(viewerId: string) {
-  return sql<boolean>`exists (select from picks where photo_id = photos.id and picks.user_id = ${viewerId})`;
+  // For EXISTS, the planner can choose to hash all of the viewer's PICKs. A scalar subquery stays a key lookup.
+  return sql<boolean>`(select true from picks where photo_id = photos.id and picks.user_id = ${viewerId}) is true`;
 }
 
 /** A condition on the `photos` row of the enclosing query. */
