@@ -132,7 +132,7 @@ test("a second operator's reschedule appears in the history with its reason", as
       summary: { en: 'Dates moved to 15 Mar – 22 Mar 2030 (was 15 Mar – 20 Mar 2030)' },
       reason: 'The board was under repair.',
     },
-    { summary: { en: 'Announced: Hapjeong, 15 Mar – 20 Mar 2030' }, reason: null },
+    { summary: { en: 'Booked at Hapjeong, 15 Mar – 20 Mar 2030' }, reason: null },
   ]);
 });
 

@@ -45,3 +45,11 @@ export async function setGaugeTarget(server, body) {
     body: { reason: 'Board prices changed.', ...body },
   });
 }
+
+/** Adds `urls`, or else one new upload. */
+export async function addStationPhotos(server, { operator, campaign }, urls?) {
+  return server.sendRequest('POST', `/admin/campaigns/${campaign.id}/photos`, {
+    caller: operator,
+    body: { urls: urls ?? [await uploadImage(server, operator, 'campaign')] },
+  });
+}

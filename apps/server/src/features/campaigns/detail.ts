@@ -2,6 +2,8 @@ import type { CampaignDetail, OperatorCampaign } from '@cheerline/shared/api/end
 import { countDaysBetween, toDayKey } from '@cheerline/shared/rules/calendar';
 import type { AppContext } from '../../context';
 import type { Database } from '../../db/database';
+import { getBreakdown } from '../rounds/breakdown';
+import { getSupporterAmount } from '../rounds/supporters';
 import { getCampaignRow, toCampaign, type CampaignRow } from './select-campaigns';
 
 async function getQueuePosition(db: Database, sequence: number): Promise<number> {
@@ -12,26 +14,6 @@ async function getQueuePosition(db: Database, sequence: number): Promise<number>
     .where('sequence', '<=', sequence)
     .executeTakeFirstOrThrow();
   return count;
-}
-
-async function findOwnAmount(db: Database, gaugeId: string, userId: string): Promise<number | null> {
-  const supporter = await db
-    .selectFrom('gaugeSupporters')
-    .select('amount')
-    .where('userId', '=', userId)
-    .where('gaugeId', '=', gaugeId)
-    .executeTakeFirst();
-  return supporter?.amount ?? null;
-}
-
-function listPointSources(db: Database, gaugeId: string): Promise<CampaignDetail['pointSources']> {
-  return db
-    .selectFrom('gaugeDays')
-    .select((eb) => ['kind', eb.fn.sum<number>('amount').as('amount')])
-    .where('gaugeId', '=', gaugeId)
-    .groupBy('kind')
-    .orderBy('amount', 'desc')
-    .execute();
 }
 
 async function listStationPhotos(db: Database, campaignId: string): Promise<CampaignDetail['photos']> {
@@ -66,8 +48,8 @@ async function loadDetail(
     announcedDate: row.announcedAt && toDayKey(row.announcedAt),
     target: row.target,
     roundDayCount: countDaysBetween(toDayKey(row.openedAt), campaign.wonDate) + 1,
-    ownAmount: viewerId === null ? null : await findOwnAmount(db, row.gaugeId, viewerId),
-    pointSources: await listPointSources(db, row.gaugeId),
+    ownAmount: viewerId === null ? null : (await getSupporterAmount(db, row.gaugeId, viewerId)) || null,
+    amounts: (await getBreakdown(db, row.gaugeId)).amounts,
     photos: await listStationPhotos(db, row.id),
     changes: await listChanges(db, row.id),
   };

@@ -6,6 +6,7 @@ import type { Handlers } from '../../http/handlers';
 import type { LinkPreviews } from '../../http/link-preview';
 import { announceCampaign } from './announce';
 import { getCampaign, getOperatorCampaign } from './detail';
+import { createForecastReader } from './forecast';
 import { getCampaignOverview, listCampaigns } from './lists';
 import { requeueCampaign } from './requeue';
 import { getCampaignRow } from './select-campaigns';
@@ -14,7 +15,9 @@ import { listTickets } from './tickets';
 import { findUnseenWin, markWinSeen } from './unseen-wins';
 
 function createDeskHandlers(context: AppContext): Handlers<typeof campaignDeskEndpoints> {
+  const getForecast = createForecastReader(context);
   return {
+    getCampaignForecast: ({ query }) => getForecast(query),
     listOperatorCampaigns: ({ query }) => listCampaigns(context, { ...query, includesHiddenArtists: true }),
     getOperatorCampaign: ({ params }) => getOperatorCampaign(context, params.id),
     announceCampaign: async ({ user, params, body }) => {

@@ -9,7 +9,7 @@ import { createNotFoundError } from '../../db/not-found';
 import { selectOpenGauges } from './open-gauges';
 
 /** Sums the points of the outer query's `artists` row from `firstDay` on, reading no round that ended earlier. */
-function sumPointsSince(firstDay: DayKey) {
+export function sumPointsSince(firstDay: DayKey) {
   return sql<number>`(
     select coalesce(sum(gauge_days.amount), 0)
     from gauges recent join gauge_days on gauge_days.gauge_id = recent.id and gauge_days.day_key >= ${firstDay}

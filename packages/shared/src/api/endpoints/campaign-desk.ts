@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { CAMPAIGN_STATUSES, MAX_STATION_PHOTOS } from '../../rules/campaigns';
+import { CAMPAIGN_STATUSES, FORECAST_DAYS, MAX_STATION_PHOTOS } from '../../rules/campaigns';
 import { defineEndpoints } from '../endpoint';
 import { createPageSchema, idParamsSchema, idSchema, pageQuerySchema, reasonInputSchema } from '../schemas';
+import { artistSummarySchema } from './artists';
 import {
   announcementFieldsSchema,
   campaignSchema,
@@ -9,9 +10,37 @@ import {
   operatorCampaignSchema,
   refineAnnouncement,
 } from './campaign-schemas';
+import { gaugeProgressSchema } from './gauge';
 import { mediaUrlInputSchema } from './media';
 
+const gaugeForecastSchema = gaugeProgressSchema.extend({
+  artist: artistSummarySchema,
+  dailyPace: z.number(),
+  daysToFinish: z.int(),
+  /** The rounds that this pace completes within the forecast period. */
+  adCount: z.int(),
+});
+export type GaugeForecast = z.output<typeof gaugeForecastSchema>;
+
+const forecastSchema = createPageSchema(gaugeForecastSchema).extend({
+  pendingCount: z.int(),
+  /** Included in `pendingCount`. */
+  overdueCount: z.int(),
+  scheduledCount: z.int(),
+  /** The sum of `adCount` over every page. */
+  expectedAdCount: z.int(),
+});
+export type Forecast = z.output<typeof forecastSchema>;
+
 export const campaignDeskEndpoints = defineEndpoints({
+  getCampaignForecast: {
+    method: 'GET',
+    path: '/admin/forecast',
+    summary: `Counts the ads owed, and lists the gauges likely to complete within ${FORECAST_DAYS} days`,
+    access: 'operator',
+    query: pageQuerySchema,
+    response: forecastSchema,
+  },
   listOperatorCampaigns: {
     method: 'GET',
     path: '/admin/campaigns',

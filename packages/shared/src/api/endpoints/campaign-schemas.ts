@@ -73,7 +73,8 @@ export const campaignDetailSchema = campaignSchema.extend({
   roundDayCount: z.int(),
   /** The caller's fills in this round. Null when signed out or without a fill. */
   ownAmount: z.int().nullable(),
-  pointSources: z.array(z.object({ kind: z.enum(GAUGE_ENTRY_KINDS), amount: z.int() })),
+  /** The round's points by source. */
+  amounts: z.record(z.enum(GAUGE_ENTRY_KINDS), z.int()),
   photos: z.array(stationPhotoSchema),
   changes: z.array(
     z.object({
