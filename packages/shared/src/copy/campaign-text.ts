@@ -1,3 +1,4 @@
+import type { DayKey } from '../rules/calendar';
 import type { CampaignDates } from '../rules/campaigns';
 import type { Station } from '../rules/stations';
 import type { Translator } from './index';
@@ -20,4 +21,13 @@ export function formatBooking(
 ): string | null {
   if (booking.stationSign === null) return null;
   return `${getStationName(translator, booking.stationSign)}, ${formatCampaignDates(translator, booking)}`;
+}
+
+/** Returns null unless the campaign is pending. */
+export function formatDueDate(
+  { t }: Translator,
+  { dueDate, isOverdue }: { dueDate: DayKey | null; isOverdue: boolean },
+): string | null {
+  if (dueDate === null) return null;
+  return t(isOverdue ? 'campaigns.detailsOverdue' : 'campaigns.detailsDue', { dueDate });
 }

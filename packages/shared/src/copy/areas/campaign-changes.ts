@@ -9,7 +9,7 @@ export const campaignChangeCopy = {
     ko: '{{name}} 지하철 광고를 다시 예약해요',
   },
   designWithdrawnTitle: { en: "{{name}}'s ad design was withdrawn", ko: '{{name}} 광고 디자인이 철회됐어요' },
-  announcedSummary: { en: 'Announced: {{booking}}', ko: '광고 확정: {{booking}}' },
+  announcedSummary: { en: 'Booked at {{booking}}', ko: '광고 확정: {{booking}}' },
   stationChanged: {
     en: 'Station changed from {{before}} to {{after}}',
     ko: '역 변경: {{before}} → {{after}}',

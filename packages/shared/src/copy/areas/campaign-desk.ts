@@ -1,0 +1,125 @@
+import { ANNOUNCEMENT_DEADLINE_DAYS, FORECAST_DAYS, PORTRAIT_DESIGN_SIZE } from '../../rules/campaigns';
+import { PACE_WINDOW_DAYS } from '../../rules/pace';
+import type { Messages } from '../language';
+
+const DESIGN_SIZE = `${PORTRAIT_DESIGN_SIZE.width}×${PORTRAIT_DESIGN_SIZE.height}`;
+
+export const campaignDeskCopy = {
+  deskTitle: { en: 'Campaign desk', ko: '광고 관리' },
+  deskPendingTab: { en: 'To book', ko: '예약 대기' },
+  deskHint: {
+    en: `Oldest win first. Details are due ${ANNOUNCEMENT_DEADLINE_DAYS} days after the win.`,
+    ko: `먼저 달성한 순서예요. 달성 후 ${ANNOUNCEMENT_DEADLINE_DAYS}일 안에 공개해야 해요.`,
+  },
+  deskEmptyBody: {
+    en: 'Every full gauge adds an ad to this desk. The forecast shows what is on the way.',
+    ko: '게이지가 찰 때마다 광고가 추가돼요. 예측에서 다가올 광고를 확인해 보세요.',
+  },
+  hiddenArtist: { en: 'Artist hidden', ko: '숨긴 아티스트' },
+  hiddenArtistWarning: {
+    en: 'This artist is hidden. The ad stays owed, but check the reason before you book it.',
+    ko: '숨긴 아티스트예요. 광고는 그대로 보장되지만, 예약 전에 숨긴 사유를 확인해 주세요.',
+  },
+  manageTitle: { en: 'Manage ad', ko: '광고 상세 관리' },
+  detailsTitle: { en: 'Ad details', ko: '광고 정보' },
+  announceAction: { en: 'Announce to fans', ko: '팬들에게 공개하기' },
+  changeAction: { en: 'Reschedule or edit', ko: '일정·정보 변경' },
+  detailsHint: { en: 'Station, dates and design', ko: '역, 기간, 디자인' },
+  saveChanges: { en: 'Save changes', ko: '변경 내용 저장' },
+  announcedToast: { en: 'Announced. Fans are being told.', ko: '공개했어요. 팬들에게 알리고 있어요.' },
+  savedToast: { en: 'Changes saved.', ko: '변경 내용을 저장했어요.' },
+  publicPage: { en: 'Open the public page', ko: '공개 페이지 보기' },
+  whereSection: { en: 'Where', ko: '장소' },
+  whenSection: { en: 'When', ko: '기간' },
+  designSection: { en: 'Design and rights', ko: '디자인과 권리' },
+  previewSection: { en: 'What fans will see', ko: '팬에게 보이는 화면' },
+  stationLabel: { en: 'Station', ko: '역' },
+  stationPlaceholder: { en: 'Choose below or type a name', ko: '아래에서 고르거나 직접 입력' },
+  showAllStations: { en: 'Show all {{stationCount}} stations', ko: '{{stationCount}}개 역 모두 보기' },
+  unlistedStation: {
+    en: 'This station is not in our list. Add its Korean name and lines for the sign.',
+    ko: '목록에 없는 역이에요. 위에는 영문 이름을, 아래에는 한글 이름과 노선을 입력해 주세요.',
+  },
+  koreanNameLabel: { en: 'Korean name', ko: '한글 역 이름' },
+  linesLabel: { en: 'Lines', ko: '노선' },
+  locationLabel: { en: 'Where the board is', ko: '역 안 광고 위치' },
+  locationPlaceholder: { en: 'CM board, by exit 3', ko: '예: 3번 출구 앞 CM보드' },
+  startDateLabel: { en: 'First day', ko: '시작일' },
+  endDateLabel: { en: 'Last day', ko: '종료일' },
+  datePlaceholder: { en: 'YYYY-MM-DD', ko: '연도-월-일' },
+  endDateHint: {
+    en: 'Dates are in KST. The last day is included.',
+    ko: '한국 시간 기준이며 종료일까지 게재돼요.',
+  },
+  designLabel: { en: 'Design', ko: '디자인' },
+  designHint: {
+    en: `Portrait ${DESIGN_SIZE} or landscape; it is never cropped. Board photos can't be used.`,
+    ko: `세로 ${DESIGN_SIZE} 또는 가로형이며 잘리지 않아요. 게시판 사진은 쓸 수 없어요.`,
+  },
+  replaceDesign: { en: 'Replace design', ko: '디자인 교체' },
+  rightsBasisLabel: { en: 'Rights basis', ko: '권리 근거' },
+  licenceNoteLabel: { en: 'Licence note', ko: '이용 허락 메모' },
+  licenceNoteHint: {
+    en: 'Who granted it and what it covers. Only operators see this.',
+    ko: '허락한 사람과 범위를 적어 주세요. 운영자만 볼 수 있어요.',
+  },
+  fanAdConfirmation: { en: 'The design says that it is a fan ad', ko: '디자인에 팬 광고라고 적혀 있어요' },
+  fanAdConfirmationHint: {
+    en: 'Nobody should take it for an ad by the artist or an agency.',
+    ko: '아티스트나 소속사의 광고로 오해받지 않아야 해요.',
+  },
+  reasonLabel: { en: 'Public reason', ko: '공개 사유' },
+  reasonHint: {
+    en: "Sent to fans, and shown on the ad's page and in the decision log.",
+    ko: '팬들에게 전달되고 광고 페이지와 결정 기록에 공개돼요.',
+  },
+  checkFields: { en: 'Check the fields marked above.', ko: '위에 표시된 항목을 확인해 주세요.' },
+  newerVersion: {
+    en: 'Someone changed this ad while you were editing. It now looks like this.',
+    ko: '작성하는 동안 다른 운영자가 이 광고를 바꿨어요. 현재 내용은 아래와 같아요.',
+  },
+  loadLatest: { en: 'Start from their version', ko: '최신 내용으로 다시 작성' },
+  keepOwnEntries: { en: 'Continue with my entries', ko: '내가 쓴 내용으로 계속' },
+  requeueTitle: { en: 'Return to the queue', ko: '예약 대기로 돌리기' },
+  requeueHint: { en: 'When the station refused or pulled the ad', ko: '역에서 거절했거나 내렸을 때' },
+  requeueEffect: {
+    en: `The station, dates and design are cleared. The ad stays owed, goes ahead of later wins, and is due again in ${ANNOUNCEMENT_DEADLINE_DAYS} days.`,
+    ko: `역, 기간, 디자인이 지워져요. 광고는 그대로 보장되고 나중에 달성한 광고보다 먼저, ${ANNOUNCEMENT_DEADLINE_DAYS}일 안에 다시 공개해야 해요.`,
+  },
+  requeueAction: { en: 'Return and tell fans', ko: '돌리고 팬들에게 알리기' },
+  requeuedToast: { en: 'The ad is back in the queue.', ko: '예약 대기로 돌렸어요.' },
+  photosHint: { en: 'Show fans their ad on the wall', ko: '걸린 광고를 팬들에게 보여 주세요' },
+  newPhotosLabel: { en: 'New photos', ko: '새 사진' },
+  newPhotosHint: {
+    en: "Anyone can see them, so keep passengers' faces out.",
+    ko: '누구나 볼 수 있으니 승객의 얼굴이 나오지 않게 해 주세요.',
+  },
+  publishPhotos: { en: 'Publish photos', ko: '사진 공개하기' },
+  photosAddedToast: { en: 'Photos published.', ko: '사진을 공개했어요.' },
+  publishedPhotos: { en: 'Published · tap to remove', ko: '공개된 사진 · 눌러서 삭제' },
+  removePhotoTitle: { en: 'Remove this photo?', ko: '이 사진을 삭제할까요?' },
+  removePhoto: { en: 'Remove', ko: '삭제' },
+  forecastTitle: { en: 'Ad forecast', ko: '광고 예측' },
+  owedNow: { en: 'Owed now', ko: '지금 진행해야 할 광고' },
+  adCount_one: { en: '{{count, number}} ad', ko: '{{count, number}}건' },
+  adCount_other: { en: '{{count, number}} ads', ko: '{{count, number}}건' },
+  owedBreakdown: {
+    en: '{{pendingCount, number}} to book · {{scheduledCount, number}} booked, not started',
+    ko: '예약 대기 {{pendingCount, number}}건 · 게재 예정 {{scheduledCount, number}}건',
+  },
+  overdueCount: { en: '{{overdueCount, number}} overdue', ko: '지연 {{overdueCount, number}}건' },
+  likelySection: { en: `Likely in the next ${FORECAST_DAYS} days`, ko: `${FORECAST_DAYS}일 안에 달성 예상` },
+  forecastMethod: {
+    en: `At each fandom's pace over the last ${PACE_WINDOW_DAYS} days, bonuses included.`,
+    ko: `보너스를 포함한 최근 ${PACE_WINDOW_DAYS}일 속도로 계산했어요.`,
+  },
+  forecastDetail: {
+    en: 'Round {{round}} at {{percent, percent}}\nFull by about {{date, shortDate}}',
+    ko: '{{round}}라운드 {{percent, percent}}\n{{date, shortDate}}쯤 달성',
+  },
+  forecastEmptyTitle: { en: 'No gauge is that close', ko: '곧 달성할 게이지가 없어요' },
+  forecastEmptyBody: {
+    en: `A fandom appears here once its pace would fill the gauge within ${FORECAST_DAYS} days.`,
+    ko: `지금 속도로 ${FORECAST_DAYS}일 안에 게이지를 채울 팬덤이 생기면 여기에 보여요.`,
+  },
+} satisfies Messages;
