@@ -5,13 +5,14 @@ import { createFrozenClock } from '../stand-ins/clock';
 import { seedFandoms } from './fandoms';
 import { HISTORY_DAY_COUNT, seedHistory } from './history';
 import type { SeedState } from './state';
-import { seedCampaigns } from './campaigns';
+import { seedCampaigns, seedOverdueWin } from './campaigns';
 import { seedBoard } from './board';
 import { seedRights } from './rights';
 import { seedSupport } from './support';
 
 /** Steps run in order. Each sets `state.clock` to the instants at which its events happen. */
 const SEED_STEPS: ((state: SeedState) => Promise<void>)[] = [
+  seedOverdueWin,
   seedHistory,
   seedCampaigns,
   seedBoard,
