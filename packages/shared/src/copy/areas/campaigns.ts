@@ -92,7 +92,7 @@ export const campaignCopy = {
   oneFandom: { en: 'This fandom', ko: '이 팬덤' },
   allTab: { en: 'All', ko: '전체' },
   runningTab: { en: 'Now', ko: '게재 중' },
-  scheduledTab: { en: 'Coming', ko: '예정' },
+  scheduledTab: { en: 'Soon', ko: '예정' },
   pendingTab: { en: 'Queue', ko: '예약 중' },
   doneTab: { en: 'Past', ko: '종료' },
   allEmpty: { en: 'No ads yet', ko: '아직 광고가 없어요' },

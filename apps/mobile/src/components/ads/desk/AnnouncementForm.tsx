@@ -51,20 +51,22 @@ export function AnnouncementForm({
       <Section title={t('campaigns.previewSection')}>
         <AnnouncementPreview campaign={campaign} values={form.values} />
       </Section>
-      {!isPending && (
-        <InputField
-          {...form.bindField('reason')}
-          label={t('campaigns.reasonLabel')}
-          hint={t('campaigns.reasonHint')}
-          multiline
-        />
-      )}
-      {hasFieldError && <Callout tone="error" message={t('campaigns.checkFields')} />}
       {form.values.expectedVersion === campaign.version ? (
-        <SubmitButton
-          form={form}
-          label={t(isPending ? 'campaigns.announceAction' : 'campaigns.saveChanges')}
-        />
+        <>
+          {!isPending && (
+            <InputField
+              {...form.bindField('reason')}
+              label={t('campaigns.reasonLabel')}
+              hint={t('campaigns.reasonHint')}
+              multiline
+            />
+          )}
+          {hasFieldError && <Callout tone="error" message={t('campaigns.checkFields')} />}
+          <SubmitButton
+            form={form}
+            label={t(isPending ? 'campaigns.announceAction' : 'campaigns.saveChanges')}
+          />
+        </>
       ) : (
         <NewerVersionNotice
           campaign={campaign}
