@@ -10,7 +10,10 @@ import { Column } from './Layout';
 import { RowsPlaceholder } from './Placeholders';
 import { QueryFallback, StaleDataNotice } from './QueryView';
 
-interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'numColumns' | 'onViewableItemsChanged'> {
+interface PagedListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'numColumns' | 'onViewableItemsChanged' | 'viewabilityConfig'
+> {
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
   /** Replaces the query's own items, for example with search results. */
   items?: Item[];
