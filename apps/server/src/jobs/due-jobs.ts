@@ -6,7 +6,7 @@ import { deleteExpiredPickChanges } from '../features/board/list-photos';
 import { selectDueMonthlyWinners } from '../features/board/monthly-winners';
 
 /** Each job is idempotent, safe to run from several processes at once, and cheap when nothing is due. */
-const DUE_JOBS: ((context: AppContext) => Promise<void>)[] = [
+export const DUE_JOBS: ((context: AppContext) => Promise<void>)[] = [
   closeDueDays,
   selectDueMonthlyWinners,
   deleteExpiredCredentials,
