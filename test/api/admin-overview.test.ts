@@ -2,6 +2,7 @@ import { expect } from 'vitest';
 import { test } from '../support/api-test';
 import { addReports, createBoard } from '../support/board';
 import { announceCampaign, createPendingCampaign } from '../support/campaigns';
+import { fileRightsRequest } from '../support/rights';
 import { replyToInquiry, sendInquiry } from '../support/support-desk';
 
 const EMPTY_QUEUES = { artistRequests: 0, campaigns: 0, reports: 0, rightsRequests: 0, inquiries: 0 };
@@ -28,6 +29,11 @@ test('a won ad is counted until it is announced', async ({ server }) => {
 test('a photo with several reports is counted once', async ({ server }) => {
   await addReports(server, (await createBoard(server)).photo, 3);
   expect((await getOverview(server)).waitingCounts).toEqual({ ...EMPTY_QUEUES, reports: 1 });
+});
+
+test('an open rights request is counted', async ({ server }) => {
+  await fileRightsRequest(server, { subjectId: await server.createArtist() });
+  expect((await getOverview(server)).waitingCounts).toEqual({ ...EMPTY_QUEUES, rightsRequests: 1 });
 });
 
 test('an inquiry is counted until it is answered', async ({ server }) => {

@@ -1,18 +1,10 @@
-import { createImage } from '../../support/media';
 import { getButton } from './actions';
+import { choosePhoto } from './board-actions';
 
-/** Adds a generated image to the `ImageField` on screen. */
+/** Adds a generated image to the `ImageField` on screen, and waits for its preview. */
 export async function attachImage(page) {
   const removeButtons = getButton(page, 'Remove photo');
   const imageIndex = await removeButtons.count();
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    getButton(page, 'Choose photo').click(),
-  ]);
-  await fileChooser.setFiles({
-    name: 'photo.jpg',
-    mimeType: 'image/jpeg',
-    buffer: await createImage().jpeg().toBuffer(),
-  });
+  await choosePhoto(page);
   await removeButtons.nth(imageIndex).waitFor();
 }

@@ -18,7 +18,7 @@ import { LinkSection, type MenuLink } from '../ui/LinkSection';
 
 const OPERATOR_LINKS: MenuLink[] = [{ icon: Wrench, titleKey: 'admin.title', href: '/admin' }];
 const ACTIVITY_LINKS: MenuLink[] = [
-  { icon: Coins, titleKey: 'account.pointsLink', href: '/points' },
+  { icon: Coins, titleKey: 'points.title', href: '/points' },
   { icon: Ticket, titleKey: 'account.ticketsLink', href: '/tickets' },
   { icon: UserPlus, titleKey: 'account.inviteTitle', href: '/invite-friends' },
   { icon: MicVocal, titleKey: 'artistRequests.title', href: '/request-artist' },
@@ -32,13 +32,13 @@ const SUPPORT_LINKS: MenuLink[] = [
   },
   { icon: MessageCircle, titleKey: 'inquiries.title', href: '/inquiries' },
   { icon: Megaphone, titleKey: 'notices.title', href: '/notices' },
-  { icon: Ban, titleKey: 'account.blockedLink', href: '/blocked' },
+  { icon: Ban, titleKey: 'board.blockedFans', href: '/blocked' },
 ];
 const ABOUT_LINKS: MenuLink[] = [
-  { icon: ShieldCheck, titleKey: 'account.independenceLink', href: '/independence' },
-  { icon: BookOpen, titleKey: 'account.policyLink', href: '/policy' },
-  { icon: FileText, titleKey: 'account.termsLink', href: '/terms' },
-  { icon: Lock, titleKey: 'account.privacyLink', href: '/privacy' },
+  { icon: ShieldCheck, titleKey: 'policy.independenceTitle', href: '/independence' },
+  { icon: BookOpen, titleKey: 'policy.title', href: '/policy' },
+  { icon: FileText, titleKey: 'policy.termsTitle', href: '/terms' },
+  { icon: Lock, titleKey: 'policy.privacyTitle', href: '/privacy' },
 ];
 
 export function MyPageLinks() {

@@ -29,14 +29,14 @@ const QUEUE_LINKS: (MenuLink & { queue: keyof WaitingCounts })[] = [
   {
     queue: 'reports',
     icon: Flag,
-    titleKey: 'admin.reportsLink',
+    titleKey: 'moderation.reportsTitle',
     descriptionKey: 'admin.reportsHint',
     href: '/admin/reports',
   },
   {
     queue: 'rightsRequests',
     icon: Scale,
-    titleKey: 'admin.rightsRequestsLink',
+    titleKey: 'rights.queueTitle',
     descriptionKey: 'admin.rightsRequestsHint',
     href: '/admin/rights-requests',
   },

@@ -24,23 +24,23 @@ const TOOL_LINKS: MenuLink[] = [
   },
   {
     icon: CalendarCheck,
-    titleKey: 'admin.closesLink',
+    titleKey: 'ranking.closesTitle',
     descriptionKey: 'admin.closesHint',
     href: '/admin/closes',
   },
   {
     icon: MicVocal,
-    titleKey: 'admin.artistsLink',
+    titleKey: 'rights.artistsTitle',
     descriptionKey: 'admin.artistsHint',
     href: '/admin/artists',
   },
   {
     icon: UsersRound,
-    titleKey: 'admin.accountsLink',
+    titleKey: 'moderation.accountsTitle',
     descriptionKey: 'admin.accountsHint',
     href: '/admin/accounts',
   },
-  { icon: ScrollText, titleKey: 'admin.logLink', descriptionKey: 'admin.logHint', href: '/admin/log' },
+  { icon: ScrollText, titleKey: 'policy.logTitle', descriptionKey: 'admin.logHint', href: '/admin/log' },
 ];
 
 export function ToolLinks() {

@@ -12,13 +12,7 @@ const myPageCopy = {
   supportSection: { en: 'Help and settings', ko: '고객 지원 및 설정' },
   aboutSection: { en: 'About Cheerline', ko: '치어라인 안내' },
   accountSection: { en: 'Account', ko: '계정' },
-  pointsLink: { en: 'Points history', ko: '포인트 내역' },
   ticketsLink: { en: 'Supporter tickets', ko: '서포터 티켓' },
-  blockedLink: { en: 'Blocked fans', ko: '차단한 팬' },
-  independenceLink: { en: 'Independence', ko: '독립 운영' },
-  policyLink: { en: 'Operating policy', ko: '운영 정책' },
-  termsLink: { en: 'Terms of use', ko: '이용약관' },
-  privacyLink: { en: 'Privacy notice', ko: '개인정보 처리방침' },
   editProfile: { en: 'Edit profile', ko: '프로필 수정' },
   photoLabel: { en: 'Profile photo', ko: '프로필 사진' },
   photoHint: {

@@ -23,7 +23,7 @@ export const artistRequestCopy = {
   rejected: { en: 'Declined', ko: '반려됨' },
   requestedAt: { en: 'Requested {{createdAt, dateTime}}', ko: '{{createdAt, dateTime}} 요청' },
   queueTitle: { en: 'Artist requests', ko: '아티스트 요청' },
-  queueHint: { en: 'Approve or reject what fans ask for', ko: '팬이 요청한 아티스트 승인·반려' },
+  queueHint: { en: 'Approve or reject', ko: '승인 또는 반려' },
   queueEmptyTitle: { en: 'No requests waiting', ko: '대기 중인 요청이 없어요' },
   queueEmptyBody: {
     en: 'To list an artist yourself, send a request and approve it here.',
