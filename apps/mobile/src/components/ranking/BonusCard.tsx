@@ -62,7 +62,7 @@ export function BonusCard({ artistId, standing }: { artistId: string; standing: 
   const translator = useCopy();
   const { t } = translator;
   const closedDays = useRankHistoryQuery(artistId).data?.days.slice(-SPARKLINE_CLOSED_DAY_COUNT) ?? [];
-  const { status, rank, minimum } = standing;
+  const { status, rank, goal, minimum } = standing;
 
   return (
     <Card variant="hero" gap="sm">
@@ -77,7 +77,7 @@ export function BonusCard({ artistId, standing }: { artistId: string; standing: 
         <RankSparkline days={[...closedDays, { rank, rankBonusGiven: false }]} />
       </Row>
       <AppText color="quiet">{describeProjection(translator, standing)}</AppText>
-      {minimum && (
+      {goal && minimum && (
         <AppText variant="caption" color="quiet">
           {t('ranking.todayMinimum', { minimum: describeBonusMinimum(translator, minimum) })}
         </AppText>

@@ -45,7 +45,7 @@ export function RankingList({ query, header, footer }: RankingListProps) {
         header={header}
         getKey={(entry) => entry.artistId}
         renderItem={(entry) => <RankingRow entry={entry} isOwn={entry.artistId === ownArtistId} />}
-        onViewableItemsChanged={ownRow.onViewableItemsChanged}
+        {...ownRow.listProps}
         emptyState={day && <EmptyRanking phase={day.phase} />}
         footer={
           <>

@@ -24,6 +24,7 @@ export function RankingRow({ entry, isOwn }: RankingRowProps) {
   const { width, fontScale } = useWindowDimensions();
   const isStacked = width / fontScale < MIN_SINGLE_LINE_WIDTH;
   const { artistId, name, imageUrl, rank, previousRank } = entry;
+  const ownBadge = isOwn && <Badge label={t('ranking.ours')} tone="accentOnTint" />;
 
   return (
     <TapTarget
@@ -36,15 +37,18 @@ export function RankingRow({ entry, isOwn }: RankingRowProps) {
       <ProfileImage subject={{ id: artistId, name, imageUrl }} size={36} />
       <Column gap="none" isFlexible>
         <Row gap="xs">
-          <AppText variant="strong" numberOfLines={2}>
+          <AppText variant="strong" numberOfLines={2} style={styles.name}>
             {name}
           </AppText>
-          {isOwn && <Badge label={t('ranking.ours')} tone="accentOnTint" />}
+          {!isStacked && ownBadge}
         </Row>
         {isStacked && (
-          <AppText variant="caption" color="quiet" isTabular>
-            {format.points(entry.points)}
-          </AppText>
+          <Row gap="xs" canWrap>
+            <AppText variant="caption" color="quiet" isTabular>
+              {format.points(entry.points)}
+            </AppText>
+            {ownBadge}
+          </Row>
         )}
         {entry.rankBonusGiven && (
           <AppText variant="label" color="rise">
@@ -75,5 +79,6 @@ const styles = StyleSheet.create({
   },
   ownRow: { backgroundColor: colors.accentTint },
   rank: { minWidth: 20, flexShrink: 0 },
+  name: { minWidth: 0 },
   change: { minWidth: 48, alignItems: 'flex-end' },
 });

@@ -30,7 +30,7 @@ const STATES = [
   ],
   [{ points: 600, previousRank: null }, 'needs a rank on both days', 'Bonus chance tomorrow'],
   [{ points: 0, previousRank: null }, 'Any fill gives us a rank', 'No points yet today'],
-  [{ points: 0, previousRank: 1 }, 'There is no higher rank', 'First yesterday: defend it'],
+  [{ points: 0, previousRank: 1 }, 'there is no bonus today', 'First yesterday: defend it'],
 ];
 
 test.for(STATES)('the card for %j says "%s"', ([day, expectedText]) => {

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 /** FlashList reports visible rows after 250 ms, and reports nothing when the header fills the screen. */
 const FIRST_REPORT_TIMEOUT_MS = 600;
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 75 };
 
 /** Tracks whether the list row at `rowIndex` is on screen. An index of -1 is never visible. */
 export function useRowVisibility(rowIndex: number) {
@@ -17,7 +18,10 @@ export function useRowVisibility(rowIndex: number) {
 
   return {
     isVisible: isListed && (visibleIndexes?.includes(rowIndex) ?? true),
-    onViewableItemsChanged: ({ viewableItems }: { viewableItems: { index: number | null }[] }) =>
-      setVisibleIndexes(viewableItems.map((item) => item.index)),
+    listProps: {
+      viewabilityConfig: VIEWABILITY_CONFIG,
+      onViewableItemsChanged: ({ viewableItems }: { viewableItems: { index: number | null }[] }) =>
+        setVisibleIndexes(viewableItems.map((item) => item.index)),
+    },
   };
 }

@@ -51,7 +51,7 @@ const bonusCopy = {
   bonusTitle: { en: 'Rank-rise bonus', ko: '순위 상승 보너스' },
   'status.eligible': { en: 'On course', ko: '달성 중' },
   'status.noRise': { en: 'Not yet', ko: '아직이에요' },
-  'status.belowMinimum': { en: 'Below the minimum', ko: '최소 조건 미달' },
+  'status.belowMinimum': { en: 'Below minimum', ko: '최소 조건 미달' },
   'status.new': { en: 'New today', ko: '오늘 진입' },
   'status.noPoints': { en: 'No points yet', ko: '아직 0P' },
   'status.wasFirst': { en: 'First yesterday', ko: '어제 1위' },
@@ -86,8 +86,8 @@ const bonusCopy = {
     ko: '1P만 채워도 오늘 순위에 올라요. 내일 순위를 올리면 {{bonus, points}} 받아요.',
   },
   'noGoal.wasFirst': {
-    en: 'There is no higher rank, so there is no bonus today. The defence mission is open instead.',
-    ko: '더 오를 순위가 없어 오늘은 보너스가 없어요. 대신 1위 지키기 미션이 열려 있어요.',
+    en: "No rank beats yesterday's, so there is no bonus today. The defence mission is open instead.",
+    ko: '어제보다 높은 순위가 없어 오늘은 보너스가 없어요. 대신 1위 지키기 미션이 열려 있어요.',
   },
   todayMinimum: { en: "Today's minimum: {{minimum}}.", ko: '오늘의 최소 조건: {{minimum}}' },
   fillForBonus: {
