@@ -39,7 +39,7 @@ test('top supporters with equal amounts share a rank', async ({ server }) => {
   expect((await server.getJson(`/gauge/${artistId}/rounds/1`, viewer)).topSupporters).toMatchObject([
     { rank: 1, amount: 500, isOwn: false },
     { rank: 1, amount: 500, isOwn: false },
-    { rank: 3, amount: 300, isOwn: true, supporter: { name: viewer.nickname } },
+    { rank: 3, amount: 300, isOwn: true, supporter: { nickname: viewer.nickname } },
   ]);
 });
 
@@ -63,6 +63,28 @@ test('an anonymous fan is listed without a name or id', async ({ server }) => {
   expect(topSupporters).toEqual([{ rank: 1, amount: 500, supporter: null, isOwn: false }]);
   expect(entries).toMatchObject([{ amount: 500, supporter: null }]);
   expect(JSON.stringify(entries)).not.toContain(fan.id);
+});
+
+test("a deleted account's points stay in the round without a name", async ({ server }) => {
+  const artistId = await server.createArtist();
+  await server.sendRequest('DELETE', '/me', { caller: await fillAsNewFan(server, artistId, 500) });
+
+  expect(await server.getJson(`/gauge/${artistId}/rounds/1`, await server.createFan())).toMatchObject({
+    filled: 500,
+    topSupporters: [{ amount: 500, supporter: null }],
+  });
+});
+
+test('a blocked fan is anonymous only to the viewer who blocked them', async ({ server }) => {
+  const artistId = await server.createArtist();
+  const fan = await fillAsNewFan(server, artistId, 500);
+  const [blocker, otherViewer] = await server.createFans(2);
+  await server.db.insertInto('userBlocks').values({ userId: blocker.id, blockedUserId: fan.id }).execute();
+
+  expect((await server.getJson(`/gauge/${artistId}/latest`, blocker)).entries[0].supporter).toBeNull();
+  expect((await server.getJson(`/gauge/${artistId}/latest`, otherViewer)).entries[0].supporter.id).toBe(
+    fan.id,
+  );
 });
 
 test('the latest entries are the newest five across rounds', async ({ server }) => {

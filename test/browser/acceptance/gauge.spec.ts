@@ -1,4 +1,4 @@
-import { getVisibleText, submitFill } from '../support/actions';
+import { getButton, getVisibleText, submitFill } from '../support/actions';
 import { expect, openAppAs, test } from '../support/fixtures';
 
 test('acceptance 5: filling 600P with 500P is rejected and shows the maximum', async ({ page, server }) => {
@@ -19,7 +19,11 @@ test('acceptance 6: 300P at 999,900 completes the round and opens the next at 20
   await openAppAs(page, await server.createFan({ artistId, points: 300 }));
   await submitFill(page, 300);
 
-  await expect(getVisibleText(page, 'Round 1 complete').first()).toBeVisible();
+  await expect(getVisibleText(page, 'Round 2 is already open with 200P')).toBeVisible();
+  await expect(getVisibleText(page.getByRole('main'), 'Round 1 complete')).toBeVisible();
+  await getButton(page.getByRole('main'), 'Close').click();
+  await expect(getVisibleText(page, '200 / 1,000,000P')).toBeVisible();
+  await expect(getVisibleText(page, 'Being booked')).toBeVisible();
   expect((await server.getJson('/campaigns')).items).toMatchObject([{ status: 'pending' }]);
   expect(await server.getJson(`/gauge/${artistId}`)).toMatchObject({ round: 2, filled: 200 });
 });

@@ -1,9 +1,9 @@
 import type { Supporter } from '@cheerline/shared/api/endpoints/rounds';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useCopy } from '@/hooks/app/useCopy';
+import { FanImage } from '../board/FanImage';
 import { AppText } from '../ui/AppText';
 import { MenuRow } from '../ui/MenuRow';
-import { ProfileImage } from '../ui/ProfileImage';
 
 interface SupporterRowProps {
   supporter: Supporter;
@@ -17,8 +17,8 @@ export function SupporterRow({ supporter, isOwn, description, amountText }: Supp
   return (
     <MenuRow
       icon={supporter ? undefined : UserRound}
-      leading={supporter && <ProfileImage subject={supporter} />}
-      title={supporter?.name ?? t('rounds.anonymous')}
+      leading={supporter && <FanImage fan={supporter} />}
+      title={supporter?.nickname ?? t('rounds.anonymous')}
       description={isOwn ? `${description} · ${t('rounds.you')}` : description}
       trailing={
         <AppText variant="strong" color={isOwn ? 'accent' : 'text'} isTabular>

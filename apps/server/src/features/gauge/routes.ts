@@ -5,7 +5,7 @@ import type { FastifyReply } from 'fastify';
 import type { AppContext } from '../../context';
 import { createNotFoundError } from '../../db/not-found';
 import type { Handlers } from '../../http/handlers';
-import type { LinkPreviews } from '../../http/link-preview';
+import { createDefaultPreview, type LinkPreviews } from '../../http/link-preview';
 import { getArtist } from '../artists/artists';
 import type { GaugeBroadcaster } from './broadcaster';
 import { getGauge, readProgressByArtist } from './gauge';
@@ -41,8 +41,10 @@ export function createGaugeHandlers(
 
 export function createGaugeLinkPreviews(context: AppContext): LinkPreviews {
   return {
-    '/artist/:id': async (artistId, { t }) => {
-      const { name, imageUrl } = await getArtist(context.db, artistId);
+    '/artist/:id': async (artistId, translator) => {
+      const { t } = translator;
+      const { name, imageUrl, status } = await getArtist(context.db, artistId);
+      if (status === 'hidden') return createDefaultPreview(translator);
       const gauge = await getGauge(context, artistId);
       return {
         title: t('gauge.previewTitle', { name, percent: calculatePercent(gauge) }),

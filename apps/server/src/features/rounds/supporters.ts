@@ -7,7 +7,7 @@ const TOP_SUPPORTER_COUNT = 10;
 /** Selects the fan in `userIdColumn`, or null when `viewerId` must not see them; even an id would identify them. */
 export function selectSupporter(userIdColumn: string, viewerId: string) {
   return sql<Supporter>`(
-    select json_build_object('id', id, 'name', nickname, 'imageUrl', photo_url) from users
+    select json_build_object('id', id, 'nickname', nickname, 'photoUrl', photo_url) from users
     where users.id = ${sql.ref(userIdColumn)} and not is_anonymous and not deleted and not exists (
       select from user_blocks where user_blocks.user_id = ${viewerId} and blocked_user_id = users.id
     )

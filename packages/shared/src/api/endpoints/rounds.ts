@@ -2,14 +2,13 @@ import { z } from 'zod';
 import { GAUGE_ENTRY_KINDS } from '../../rules/gauge';
 import { defineEndpoints } from '../endpoint';
 import { createPageSchema, dayKeySchema, idSchema, pageQuerySchema, timestampSchema } from '../schemas';
+import { fanSummarySchema } from './board';
 import { gaugeParamsSchema, gaugeProgressSchema } from './gauge';
 
 export const roundNumberSchema = z.int32().min(1);
 
 /** Null for an anonymous fan, a deleted account and a fan whom the viewer has blocked. */
-const supporterSchema = z
-  .object({ id: idSchema, name: z.string(), imageUrl: z.string().nullable() })
-  .nullable();
+const supporterSchema = fanSummarySchema.nullable();
 export type Supporter = z.output<typeof supporterSchema>;
 
 const amountByKindSchema = z.record(z.enum(GAUGE_ENTRY_KINDS), z.int());
