@@ -23,7 +23,12 @@ function createRunnerOptions(context: AppContext, pool: pg.Pool): RunnerOptions 
 
 /** Starts processing jobs, first catching up on what fell due during downtime. Returns the stop function. */
 export async function startWorker(context: AppContext, pool: pg.Pool): Promise<() => Promise<void>> {
-  const runner = await run({ ...createRunnerOptions(context, pool), crontab: CRONTAB });
+  const runner = await run({
+    ...createRunnerOptions(context, pool),
+    crontab: CRONTAB,
+    // `runner.stop` waits for a finished job's result to be written only when these writes are batched.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  });
   await runner.addJob('runDueJobs', {}, { maxAttempts: 1, jobKey: 'runDueJobs' });
   return () => runner.stop();
 }
