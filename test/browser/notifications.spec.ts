@@ -1,4 +1,5 @@
-import { readUserRow } from '../support/account-settings';
+import { readUserRow, setArtist } from '../support/account-settings';
+import { announceCampaign, createPendingCampaign } from '../support/campaigns';
 import { notifyFan } from '../support/notifications';
 import { createNotice, sendInquiry } from '../support/support-desk';
 import { getButton, getVisibleText, openTab, signInWithCode } from './support/actions';
@@ -70,6 +71,19 @@ test('opening the inbox clears the unread count', async ({ page, server }) => {
   await expect(getButton(page, 'Maintenance')).toContainText('New');
   await getButton(page, 'Back').click();
   await expect(getButton(page, /^Inbox$/)).toBeVisible();
+});
+
+test('an ad announcement in the inbox opens the ad', async ({ page, server }) => {
+  const { artistId, operator, campaign } = await createPendingCampaign(server);
+  // A fan who joins after the win sees no celebration.
+  const fan = await server.createFan();
+  await setArtist(server, fan, artistId);
+  await announceCampaign(server, operator, campaign.id);
+  await expect.poll(async () => JSON.stringify(await server.getJson('/me/inbox', fan))).toContain('Hapjeong');
+
+  await openAppAs(page, fan, '/inbox');
+  await getButton(page, 'Hapjeong').click();
+  await expect(page).toHaveURL(`/ad/${campaign.id}`);
 });
 
 test('a tapped push opens its link', async ({ page, server }) => {

@@ -19,7 +19,7 @@ import { LinkSection, type MenuLink } from '../ui/LinkSection';
 const OPERATOR_LINKS: MenuLink[] = [{ icon: Wrench, titleKey: 'admin.title', href: '/admin' }];
 const ACTIVITY_LINKS: MenuLink[] = [
   { icon: Coins, titleKey: 'points.title', href: '/points' },
-  { icon: Ticket, titleKey: 'account.ticketsLink', href: '/tickets' },
+  { icon: Ticket, titleKey: 'campaigns.ticketsTitle', href: '/tickets' },
   { icon: UserPlus, titleKey: 'account.inviteTitle', href: '/invite-friends' },
   { icon: MicVocal, titleKey: 'artistRequests.title', href: '/request-artist' },
 ];

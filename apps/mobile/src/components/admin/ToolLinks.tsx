@@ -12,13 +12,13 @@ const TOOL_LINKS: MenuLink[] = [
   { icon: Megaphone, titleKey: 'notices.title', descriptionKey: 'admin.noticesHint', href: '/admin/notices' },
   {
     icon: Target,
-    titleKey: 'admin.targetsLink',
+    titleKey: 'targets.title',
     descriptionKey: 'admin.targetsHint',
     href: '/admin/targets',
   },
   {
     icon: TrendingUp,
-    titleKey: 'admin.forecastLink',
+    titleKey: 'campaigns.forecastTitle',
     descriptionKey: 'admin.forecastHint',
     href: '/admin/forecast',
   },

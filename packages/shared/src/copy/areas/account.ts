@@ -12,7 +12,6 @@ const myPageCopy = {
   supportSection: { en: 'Help and settings', ko: '고객 지원 및 설정' },
   aboutSection: { en: 'About Cheerline', ko: '치어라인 안내' },
   accountSection: { en: 'Account', ko: '계정' },
-  ticketsLink: { en: 'Supporter tickets', ko: '서포터 티켓' },
   editProfile: { en: 'Edit profile', ko: '프로필 수정' },
   photoLabel: { en: 'Profile photo', ko: '프로필 사진' },
   photoHint: {
