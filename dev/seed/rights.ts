@@ -6,8 +6,6 @@ import type { RightsDecision, RightsRequestInput } from '@cheerline/shared/api/e
 import { subHours } from 'date-fns/subHours';
 import type { SeedState } from './state';
 
-const REVIEW_DURATION_HOURS = 3;
-
 interface SampleRequest extends RightsRequestInput {
   ageHours: number;
   decision?: RightsDecision;
@@ -24,7 +22,8 @@ async function seedRequest(
     submissionHash: generateToken(),
   });
   if (!decision) return;
-  clock.setTime(subHours(endTime, ageHours - REVIEW_DURATION_HOURS));
+  // Earlier steps have logged actions up to `endTime`, and the log must stay in chronological order.
+  clock.setTime(endTime);
   await decideRightsRequest(context, { operatorId: operator.id, requestId: request.id }, decision);
 }
 
@@ -33,7 +32,7 @@ export async function seedRights(state: SeedState): Promise<void> {
   const correctedArtist = await getArtist(state.context.db, getArtistId('Echo Lantern'));
   const sampleRequests: SampleRequest[] = [
     {
-      ageHours: 52,
+      ageHours: 20,
       subjectType: 'artist',
       subjectId: getArtistId('Paper Comet'),
       requesterRole: 'agency',
@@ -44,7 +43,7 @@ export async function seedRights(state: SeedState): Promise<void> {
       decision: { outcome: 'decline', reason: 'Only the points that fans fill decide a rank.' },
     },
     {
-      ageHours: 28,
+      ageHours: 14,
       subjectType: 'artist',
       subjectId: correctedArtist.id,
       requesterRole: 'agency',
@@ -80,7 +79,7 @@ export async function seedRights(state: SeedState): Promise<void> {
       explanation: 'We spell our Korean name 네온오처드. Could you add it?',
     },
     {
-      ageHours: REVIEW_DURATION_HOURS,
+      ageHours: 3,
       subjectType: 'artist',
       subjectId: getArtistId('Kite Theory'),
       requesterRole: 'artist',

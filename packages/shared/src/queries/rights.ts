@@ -12,10 +12,6 @@ export function createRightsQueries(api: ApiClient) {
         queryKey: ['rights', 'subject', params],
         queryFn: () => api.getRightsSubject({ params }),
       }),
-    listCampaigns: (artistId: string) =>
-      createPagedQueryOptions(['rights', 'campaigns', artistId], (cursor) =>
-        api.listCampaigns({ query: { artistId, cursor } }),
-      ),
     listBoardPhotos: (id: string) =>
       createPagedQueryOptions(['admin', 'boardPhotos', id], (cursor) =>
         api.listRemovablePhotos({ params: { id }, query: { cursor, limit: PHOTO_PAGE_SIZE } }),

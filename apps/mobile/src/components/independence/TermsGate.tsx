@@ -68,7 +68,8 @@ export function TermsGate() {
 
   return (
     <Modal aria-label={t('policy.gateTitle')} transparent statusBarTranslucent navigationBarTranslucent>
-      <View style={styles.column}>
+      {/* Takes the modal's initial focus, which would otherwise outline the scroll view in a browser. */}
+      <View tabIndex={-1} style={styles.column}>
         <Screen
           header={<TitleHeader eyebrow={t('policy.gateEyebrow')} title={t('policy.gateTitle')} />}
           footer={<TermsActions version={policy.termsVersion} />}
@@ -82,5 +83,12 @@ export function TermsGate() {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: sizes.appColumn, alignSelf: 'center' },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: sizes.appColumn,
+    alignSelf: 'center',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
 });

@@ -21,7 +21,6 @@ const formCopy = {
   boardTab: { en: 'Photo', ko: '사진' },
   photoTab: { en: 'Photo', ko: '사진' },
   chooseAd: { en: 'Which ad?', ko: '어떤 광고인가요?' },
-  noDesign: { en: 'No design is published', ko: '공개된 디자인이 없어요' },
   noDesignsTitle: { en: 'No ad designs', ko: '공개된 광고 디자인이 없어요' },
   noDesignsBody: {
     en: 'No design has been published for this artist.',
@@ -35,7 +34,7 @@ const formCopy = {
   campaignSubject: { en: 'Ad design, round {{round}}', ko: '{{round}}라운드 광고 디자인' },
   photoSubject: { en: 'Board photo', ko: '게시판 사진' },
   boardSubject: { en: 'A photo on the board', ko: '게시판에 올라온 사진' },
-  imageUnavailable: { en: 'This image is no longer shown.', ko: '더 이상 공개되지 않는 이미지예요.' },
+  imageUnavailable: { en: 'This item has no image to show.', ko: '표시할 이미지가 없는 항목이에요.' },
   roleLabel: { en: 'Who are you?', ko: '요청하는 분' },
   artistRole: { en: 'The artist', ko: '아티스트 본인' },
   agencyRole: { en: 'The agency', ko: '소속사' },
