@@ -10,6 +10,7 @@ export interface SearchableArtist {
 
 const SEARCH_THRESHOLD = 0.25;
 const MAX_DUPLICATE_COUNT = 3;
+const FRAGMENT_LENGTH = 4;
 const NON_JAMO_RUN = /[^ㄱ-ㅣ]+/g;
 const SEPARATORS = /[\s\p{P}]/gu;
 
@@ -45,6 +46,12 @@ export function createArtistSearch<Artist extends SearchableArtist>(artists: Art
     const searchKey = toSearchKey(query);
     return searchKey === '' ? artists : index.search(searchKey).map((result) => result.item.artist);
   };
+}
+
+/** Returns the start and end of `name`. A typo changes only one of them, so an index on them finds near matches. */
+export function toNameFragments(name: string): string[] {
+  const characters = [...toSearchKey(name)];
+  return [characters.slice(0, FRAGMENT_LENGTH).join(''), characters.slice(-FRAGMENT_LENGTH).join('')];
 }
 
 /** Lists the artists that `requestedName` probably duplicates. */

@@ -6,6 +6,8 @@ create table artists (
   aliases text[] not null default '{}',
   debut_date date not null,
   identity_key text not null,
+  name_keys text[] not null default '{}',
+  name_fragments text[] not null default '{}',
   profile_photo_id uuid,
   image_url text,
   current_gauge_id uuid not null,
@@ -15,6 +17,9 @@ create table artists (
   constraint artists_identity_unique unique (identity_key, debut_date)
 );
 create index on artists (identity_key, id);
+create index on artists (identity_key, id) where status = 'hidden';
+create index on artists using gin (name_keys) with (fastupdate = off);
+create index on artists using gin (name_fragments) with (fastupdate = off);
 
 alter table users add foreign key (artist_id) references artists;
 

@@ -9,9 +9,29 @@ create table daily_fandoms (
   previous_rank integer check (previous_rank is null or (previous_rank >= 1 and rank is not null)),
   new_fan_bonus_given boolean not null default false,
   rank_bonus_given boolean not null default false check (not rank_bonus_given or (rank < previous_rank) is true),
+  last_transaction_id xid8 not null,
   primary key (artist_id, day_key)
 ) with (fillfactor = 70);
 create index on daily_fandoms (day_key, rank, artist_id);
+
+create function set_last_transaction_id() returns trigger language plpgsql as $$
+begin
+  new.last_transaction_id = pg_current_xact_id();
+  return new;
+end;
+$$;
+create trigger daily_fandoms_track_changes before insert or update on daily_fandoms
+  for each row execute function set_last_transaction_id();
+
+create function mark_unclosed_days_changed() returns trigger language plpgsql as $$
+begin
+  update daily_fandoms set last_transaction_id = pg_current_xact_id()
+  where artist_id = new.id and day_key > (select coalesce(max(day_key), '-infinity') from closed_days);
+  return null;
+end;
+$$;
+create trigger artists_track_ranking_changes after update of name, image_url, status on artists
+  for each row execute function mark_unclosed_days_changed();
 
 create table daily_fan_fills (
   user_id uuid not null,

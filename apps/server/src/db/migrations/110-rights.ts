@@ -1,8 +1,4 @@
 export const rightsSchema = `
-alter table artists add name_keys text[] not null default '{}';
-create index on artists using gin (name_keys) with (fastupdate = off);
-create index on artists (identity_key, id) where status = 'hidden';
-
 create table rights_requests (
   id uuid primary key default gen_random_uuid(),
   sequence bigint generated always as identity,

@@ -16,6 +16,8 @@ export interface ArtistTables {
     aliases: Generated<string[]>;
     /** The `toNameKey` of `name`, `group` and each alias. No nickname may have one of these keys. */
     nameKeys: Generated<string[]>;
+    /** The `toNameFragments` of the name, group and aliases. */
+    nameFragments: Generated<string[]>;
     profilePhotoId: string | null;
     /** The thumbnail URL of `profilePhotoId`. */
     imageUrl: string | null;

@@ -16,6 +16,8 @@ export interface RankingTables {
     previousRank: number | null;
     newFanBonusGiven: Generated<boolean>;
     rankBonusGiven: Generated<boolean>;
+    /** Set by triggers whenever this row, or its artist's name, image or status, changes. */
+    lastTransactionId: Generated<string>;
   };
   dailyFanFills: { userId: string; dayKey: DayKey; artistId: string; amount: number };
   /** One row per day, without gaps, from the day on which the first artist was listed. */

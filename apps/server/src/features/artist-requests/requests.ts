@@ -1,9 +1,10 @@
 import { ApiError } from '@cheerline/shared/api';
 import type { ArtistRequest, ArtistRequestReview } from '@cheerline/shared/api/endpoints/artist-requests';
 import type { Page, PageQuery } from '@cheerline/shared/api/schemas';
-import { findSimilarArtists } from '@cheerline/shared/rules/artist-search';
+import { findSimilarArtists, toNameFragments } from '@cheerline/shared/rules/artist-search';
 import { MAX_OPEN_ARTIST_REQUESTS } from '@cheerline/shared/rules/limits';
-import type { Selectable } from 'kysely';
+import { toNameKey } from '@cheerline/shared/rules/impersonation';
+import { sql, type Selectable } from 'kysely';
 import type { AppContext } from '../../context';
 import type { Database } from '../../db/database';
 import { createNotFoundError } from '../../db/not-found';
@@ -12,6 +13,8 @@ import type { Tables } from '../../db/tables';
 import { selectArtists } from '../artists/artists';
 import { buildIdentityKey, type ArtistDetails } from '../artists/create-artist';
 import { lockUser } from '../profile/lock-user';
+
+const MAX_DUPLICATE_CANDIDATES = 100;
 
 function toArtistRequest(row: Selectable<Tables['artistRequests']>): ArtistRequest {
   return { ...row, createdAt: row.createdAt.toISOString() };
@@ -67,6 +70,14 @@ export async function listPendingRequests(db: Database, page: PageQuery): Promis
   );
 }
 
+function listDuplicateCandidates(db: Database, name: string) {
+  return selectArtists(db)
+    .where('nameFragments', '&&', sql.val(toNameFragments(name)))
+    .orderBy((eb) => eb('nameKeys', '@>', sql.val([toNameKey(name)])), 'desc')
+    .limit(MAX_DUPLICATE_CANDIDATES)
+    .execute();
+}
+
 export async function getRequestReview(db: Database, requestId: string): Promise<ArtistRequestReview> {
   const request = await db
     .selectFrom('artistRequests')
@@ -79,7 +90,7 @@ export async function getRequestReview(db: Database, requestId: string): Promise
     .where('debutDate', '=', request.debutDate)
     .where('id', '<>', requestId)
     .executeTakeFirstOrThrow();
-  const similarArtists = findSimilarArtists(await selectArtists(db).execute(), request.name);
+  const similarArtists = findSimilarArtists(await listDuplicateCandidates(db, request.name), request.name);
 
   return {
     ...toArtistRequest(request),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createFieldError } from '@cheerline/shared/api';
+import { toNameFragments } from '@cheerline/shared/rules/artist-search';
 import type { DayKey } from '@cheerline/shared/rules/calendar';
 import { toNameKey } from '@cheerline/shared/rules/impersonation';
 import { foldCaseAndWidth } from '@cheerline/shared/rules/text';
@@ -26,13 +27,15 @@ export function buildIdentityKey({ name, group }: Pick<ArtistDetails, 'name' | '
 
 /** Returns the `artists` columns for `details`, including the keys that are derived from them. */
 export function buildDetailColumns({ name, group, debutDate, aliases = [] }: ArtistDetails) {
+  const names = [name, group, ...aliases].filter((value) => value !== null);
   return {
     name,
     group,
     debutDate,
     aliases,
     identityKey: buildIdentityKey({ name, group }),
-    nameKeys: [name, group, ...aliases].filter((value) => value !== null).map(toNameKey),
+    nameKeys: names.map(toNameKey),
+    nameFragments: names.flatMap(toNameFragments),
   };
 }
 

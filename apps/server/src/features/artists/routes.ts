@@ -2,7 +2,6 @@ import type { artistEndpoints } from '@cheerline/shared/api/endpoints/artists';
 import type { AppContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import type { Handlers } from '../../http/handlers';
-import { invalidateLiveRanking } from '../ranking/live-ranking';
 import { getArtist, listArtists } from './artists';
 import { correctArtist, setArtistStatus } from './edit-artist';
 
@@ -11,7 +10,6 @@ export function createArtistHandlers(context: AppContext): Handlers<typeof artis
 
   async function commitEdit(artistId: string, applyEdit: (trx: Transaction) => Promise<unknown>) {
     await db.transaction().execute(applyEdit);
-    invalidateLiveRanking(context);
     return getArtist(db, artistId);
   }
 

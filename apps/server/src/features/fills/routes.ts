@@ -2,7 +2,6 @@ import type { fillEndpoints } from '@cheerline/shared/api/endpoints/fills';
 import type { AppContext } from '../../context';
 import type { Handlers } from '../../http/handlers';
 import type { RequestLimiter } from '../auth/request-limiter';
-import { invalidateLiveRanking } from '../ranking/live-ranking';
 import { createFillLanes } from './fill-lanes';
 import { resolveFill } from './fill-records';
 
@@ -12,11 +11,13 @@ export function createFillHandlers(
 ): Handlers<typeof fillEndpoints> {
   const submitFill = createFillLanes(context, limiter);
   return {
-    fillGauge: async ({ tokenHash, headers, body }) => {
-      const receipt = await submitFill({ tokenHash, idempotencyKey: headers['idempotency-key'], ...body });
-      invalidateLiveRanking(context, body.artistId);
-      return receipt;
-    },
+    fillGauge: ({ tokenHash, headers, body }) =>
+      submitFill({
+        tokenHash,
+        idempotencyKey: headers['idempotency-key'],
+        artistId: body.artistId,
+        amount: body.amount,
+      }),
     resolveFill: async ({ user, params }) => ({
       receipt: await resolveFill(context, { userId: user.id, ...params }),
     }),

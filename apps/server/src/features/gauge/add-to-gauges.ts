@@ -72,18 +72,19 @@ async function recordWins(
   { now, dayKey }: LedgerTime,
 ): Promise<void> {
   await sql`
-    with wins as (
+    with ranks as (
+      select artist_id, rank() over (order by points desc)
+      from daily_fandoms
+      where day_key = ${dayKey} and points > 0 and artist_id not in (select id from artists where status = 'hidden')
+    ), wins as (
       insert into campaigns (gauge_id, artist_id, won_at, rank_at_win)
-      select win.gauge_id, win.artist_id, ${now}, (
-        select 1 + (select count(*) from daily_fandoms where day_key = own.day_key and points > own.points
-          and artist_id not in (select id from artists where status = 'hidden'))
-        from daily_fandoms own
-        where own.artist_id = win.artist_id and own.day_key = ${dayKey} and own.points > 0
-      )
+      select gauge_id, artist_id, ${now}, rank
       from unnest(
         ${completedGauges.map((gauge) => gauge.id)}::uuid[],
         ${completedGauges.map((gauge) => gauge.artistId)}::uuid[]
-      ) as win(gauge_id, artist_id)
+      ) with ordinality as win(gauge_id, artist_id, position)
+      left join ranks using (artist_id)
+      order by position
       returning artist_id
     )
     update artists set current_gauge_id = gauges.id

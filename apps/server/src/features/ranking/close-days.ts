@@ -6,7 +6,6 @@ import { lockSubject } from '../../db/advisory-lock';
 import type { Transaction } from '../../db/database';
 import type { LedgerTime } from '../points/apply-point-changes';
 import { loadDaySnapshot, toFandomDay } from './day-snapshot';
-import { invalidateLiveRanking } from './live-ranking';
 import { grantDueNewFanBonuses } from './new-fans';
 import { findDueDay } from './open-day';
 import { grantRankBonuses } from './rank-bonuses';
@@ -100,6 +99,5 @@ export async function closeDueDays(context: AppContext): Promise<void> {
   const { db, clock } = context;
   while ((await findDueDay(db, clock.now())) !== null) {
     await db.transaction().execute((trx) => closeNextDueDay(trx, clock.now()));
-    invalidateLiveRanking(context);
   }
 }

@@ -1,6 +1,5 @@
 import { addDays, type DayKey } from '@cheerline/shared/rules/calendar';
 import { rankFandom, sortFandoms, type BonusMinimum, type FandomDay } from '@cheerline/shared/rules/ranking';
-import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import { getBonusMinimum } from './bonus-minimum';
 import { findLastClosedDay } from './open-day';
@@ -22,13 +21,16 @@ export interface DaySnapshot {
   minimum: BonusMinimum | null;
 }
 
-function selectFandomTotals(db: Database, dayKey: DayKey) {
+function selectDayRows(db: Database, dayKey: DayKey) {
   return db
     .selectFrom('dailyFandoms')
     .innerJoin('artists', 'artists.id', 'artistId')
     .select(['artistId', 'name', 'imageUrl', 'points', 'dailyFandoms.fanCount'])
-    .where('dayKey', '=', dayKey)
-    .where('status', '=', 'active');
+    .where('dayKey', '=', dayKey);
+}
+
+function selectFandomTotals(db: Database, dayKey: DayKey) {
+  return selectDayRows(db, dayKey).where('status', '=', 'active');
 }
 
 /** Returns the stored ranks of a closed day, or the ranks that an unclosed day would close with. */
@@ -50,17 +52,22 @@ export async function loadDaySnapshot(db: Database, dayKey: DayKey): Promise<Day
   };
 }
 
-/** Returns a copy of `snapshot` in which only the totals of `artistIds` are read again. */
-export async function reloadFandoms(
+/** Returns `snapshot` with the rows that were written by `firstTransactionId` or a later transaction. */
+export async function reloadChangedFandoms(
   db: Database,
   snapshot: DaySnapshot,
-  artistIds: Set<string>,
+  firstTransactionId: string,
 ): Promise<DaySnapshot> {
-  const reloadedFandoms = await selectFandomTotals(db, snapshot.dayKey)
-    .where('artistId', '=', sql<string>`any(${[...artistIds]}::uuid[])`)
+  const changedRows = await selectDayRows(db, snapshot.dayKey)
+    .select('status')
+    .where('lastTransactionId', '>=', firstTransactionId)
     .execute();
-  const otherFandoms = snapshot.fandoms.filter((fandom) => !artistIds.has(fandom.artistId));
-  return { ...snapshot, fandoms: sortFandoms([...otherFandoms, ...reloadedFandoms]) };
+  if (changedRows.length === 0) return snapshot;
+
+  const changedArtistIds = new Set(changedRows.map((row) => row.artistId));
+  const unchangedFandoms = snapshot.fandoms.filter((fandom) => !changedArtistIds.has(fandom.artistId));
+  const activeRows = changedRows.filter((row) => row.status === 'active');
+  return { ...snapshot, fandoms: sortFandoms([...unchangedFandoms, ...activeRows]) };
 }
 
 export function toFandomDay(

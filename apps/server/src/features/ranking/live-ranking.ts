@@ -1,81 +1,55 @@
 import type { DayKey } from '@cheerline/shared/rules/calendar';
+import { sql } from 'kysely';
 import type { AppContext } from '../../context';
 import type { Database } from '../../db/database';
-import { loadDaySnapshot, reloadFandoms, type DaySnapshot } from './day-snapshot';
+import { loadDaySnapshot, reloadChangedFandoms, type DaySnapshot } from './day-snapshot';
 
-/** The longest time for which a write by another server process stays unseen. */
-const MAX_SNAPSHOT_AGE_MS = 1_000;
+interface LoadedRanking {
+  snapshot: DaySnapshot;
+  lastClosedDay: DayKey | null;
+  /** Every transaction with a lower id had ended before `snapshot` was read. */
+  oldestRunningTransactionId: string;
+}
 
 interface RankingCache {
-  snapshot: DaySnapshot | null;
-  /** The start of the last full load. Null forces the next refresh to be a full load. */
-  loadedAt: Date | null;
-  changedArtistIds: Set<string>;
-  pendingRefresh: Promise<DaySnapshot> | null;
+  loaded?: LoadedRanking;
+  pendingRefresh?: Promise<LoadedRanking>;
 }
 
 const cacheByDatabase = new WeakMap<Database, RankingCache>();
 
-function getCache(db: Database): RankingCache {
-  let cache = cacheByDatabase.get(db);
-  if (!cache) {
-    cache = { snapshot: null, loadedAt: null, changedArtistIds: new Set(), pendingRefresh: null };
-    cacheByDatabase.set(db, cache);
-  }
-  return cache;
-}
-
-function findUnexpiredSnapshot(
-  { snapshot, loadedAt }: RankingCache,
+/** Reads only the rows that changed since `previous`, unless a new day began or a day was closed. */
+async function refreshRanking(
+  db: Database,
   dayKey: DayKey,
-  now: Date,
-): DaySnapshot | null {
-  if (loadedAt === null || snapshot?.dayKey !== dayKey) return null;
-  // The absolute value also expires a snapshot when the system clock is set back.
-  return Math.abs(now.getTime() - loadedAt.getTime()) < MAX_SNAPSHOT_AGE_MS ? snapshot : null;
+  previous: LoadedRanking | undefined,
+): Promise<LoadedRanking> {
+  const state = await db
+    .selectFrom('closedDays')
+    .select((eb) => [
+      eb.fn.max<DayKey | null>('dayKey').as('lastClosedDay'),
+      sql<string>`pg_snapshot_xmin(pg_current_snapshot())`.as('oldestRunningTransactionId'),
+    ])
+    .executeTakeFirstOrThrow();
+
+  const snapshot =
+    previous?.snapshot.dayKey === dayKey && previous.lastClosedDay === state.lastClosedDay
+      ? await reloadChangedFandoms(db, previous.snapshot, previous.oldestRunningTransactionId)
+      : await loadDaySnapshot(db, dayKey);
+  return { ...state, snapshot };
 }
 
-async function refreshSnapshot(
-  { db, clock }: AppContext,
-  cache: RankingCache,
-  dayKey: DayKey,
-): Promise<DaySnapshot> {
-  const now = clock.now();
-  const snapshot = findUnexpiredSnapshot(cache, dayKey, now);
-  const { changedArtistIds } = cache;
-  if (snapshot && changedArtistIds.size === 0) return snapshot;
-
-  // Resetting before the query keeps a concurrent invalidation, and makes a failure end in a full load.
-  cache.changedArtistIds = new Set();
-  cache.snapshot = null;
-  if (snapshot) {
-    cache.snapshot = await reloadFandoms(db, snapshot, changedArtistIds);
-  } else {
-    cache.loadedAt = now;
-    cache.snapshot = await loadDaySnapshot(db, dayKey);
-  }
-  return cache.snapshot;
-}
-
-/** Returns the open day's snapshot. It includes every write that this process had reported before the call. */
+/** Returns the open day's snapshot. It includes every write that any process had committed before the call. */
 export async function getLiveRanking(context: AppContext, openDay: DayKey): Promise<DaySnapshot> {
-  const cache = getCache(context.db);
+  const cache = cacheByDatabase.get(context.db) ?? {};
+  cacheByDatabase.set(context.db, cache);
+
   // A refresh in flight may predate the caller's write, so all waiting callers share the one after it.
   await cache.pendingRefresh;
-  cache.pendingRefresh ??= refreshSnapshot(context, cache, openDay).finally(() => {
-    cache.pendingRefresh = null;
-  });
-  const snapshot = await cache.pendingRefresh;
+  cache.pendingRefresh ??= refreshRanking(context.db, openDay, cache.loaded)
+    .then((loaded) => (cache.loaded = loaded))
+    .finally(() => (cache.pendingRefresh = undefined));
+  const { snapshot } = await cache.pendingRefresh;
   // Callers on both sides of midnight can share a refresh.
   return snapshot.dayKey === openDay ? snapshot : getLiveRanking(context, openDay);
-}
-
-/**
- * Call after committing a write that changes today's ranking. With `artistId`, the next read reloads that
- * fandom's totals only; without it, everything.
- */
-export function invalidateLiveRanking({ db }: Pick<AppContext, 'db'>, artistId?: string): void {
-  const cache = getCache(db);
-  if (artistId === undefined) cache.loadedAt = null;
-  else cache.changedArtistIds.add(artistId);
 }

@@ -14,7 +14,6 @@ import { correctArtist, setArtistStatus } from '../artists/edit-artist';
 import { removePhoto } from '../board/visibility';
 import { composeMail } from '../mail/mail';
 import { recordOperatorAction } from '../operator-log/record';
-import { invalidateLiveRanking } from '../ranking/live-ranking';
 import { withdrawAndLogDesign } from './design-withdrawal';
 import { findSubjectItem } from './subjects';
 
@@ -119,5 +118,4 @@ export async function decideRightsRequest(
       createdAt: now,
     });
   });
-  invalidateLiveRanking(context);
 }
