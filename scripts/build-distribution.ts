@@ -22,6 +22,19 @@ async function readRuntimeDependencies(): Promise<Record<string, string | undefi
   );
 }
 
+export async function bundleServer(entryPoints: string[], outputDirectory: string): Promise<void> {
+  await build({
+    entryPoints,
+    outdir: outputDirectory,
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    sourcemap: true,
+    external: Object.keys(await readRuntimeDependencies()),
+  });
+}
+
 async function writeCompressedCopies(directory: string): Promise<void> {
   for (const fileName of await readdir(directory, { recursive: true })) {
     if (!COMPRESSIBLE_FILE.test(fileName)) continue;
@@ -34,16 +47,7 @@ async function writeCompressedCopies(directory: string): Promise<void> {
 export async function buildDistribution(outputDirectory: string): Promise<void> {
   await rm(outputDirectory, { recursive: true, force: true });
   const dependencies = await readRuntimeDependencies();
-  await build({
-    entryPoints: ['apps/server/src/main.ts', 'apps/server/src/ops.ts'],
-    outdir: outputDirectory,
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    target: 'node20',
-    sourcemap: true,
-    external: Object.keys(dependencies),
-  });
+  await bundleServer(['apps/server/src/main.ts', 'apps/server/src/ops.ts'], outputDirectory);
 
   const { name, version, engines } = rootPackage;
   const scripts = { start: 'node --enable-source-maps main.js', ops: 'node ops.js' };
