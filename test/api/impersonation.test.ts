@@ -7,7 +7,7 @@ async function signUpBesideArtist(server, nickname) {
   return signUp(server, 'fan@example.com', { nickname });
 }
 
-test.for(['Lumi Zero', 'LUMIZERO', 'ｌｕｍｉ ｚｅｒｏ', 'lumi_zero', 'orbit 7', '루미 제로'])(
+test.for(['Lumi Zero', 'LUMIZERO', 'ｌｕｍｉ ｚｅｒｏ', 'lumi_zero', 'orbit 7', '0RBIT7', '루미 제로'])(
   'the nickname %s is refused as an artist name',
   async (nickname, { server }) => {
     expect((await signUpBesideArtist(server, nickname)).fields.nickname.code).toBe('nicknameIsArtistName');

@@ -7,6 +7,14 @@ test.for([
   ['ｏｆｆｉｃｉａｌ', 'official'],
   ['of fi cial', 'official'],
   ['óffícial', 'official'],
+  ['0fficial', 'official'],
+  ['officia1', 'official'],
+  ['OFFlClAL', 'official'],
+  ['\u043Effi\u0441ial', 'official'],
+  ['MintOficial', 'oficial'],
+  ['$t4ff', 'staff'],
+  ['@dm1n', 'admin'],
+  ['운1영1자', '운영자'],
   ['s.t.a.f.f', 'staff'],
   ['admin01', 'admin'],
   ['mint_admin', 'admin'],
@@ -28,6 +36,8 @@ test.for([
   'mad min',
   'Stafford',
   'cooperator',
+  'mint0412',
+  'Наташа',
   '비공식팬',
   '주인공 식구',
   '항공식당',
@@ -36,12 +46,17 @@ test.for([
   expect(findReservedWord(nickname)).toBeNull();
 });
 
-test.for(['MINT PARADE', 'mint_parade', 'ＭｉｎｔＰａｒａｄｅ', 'Mint.Parade!'])(
-  '%s has the name key of Mint Parade',
-  (name) => {
-    expect(toNameKey(name)).toBe(toNameKey('Mint Parade'));
-  },
-);
+test.for([
+  'MINT PARADE',
+  'mint_parade',
+  'ＭｉｎｔＰａｒａｄｅ',
+  'Mint.Parade!',
+  'M1nt Par4de',
+  'MlNT PARADE',
+  'Mínt Parade',
+])('%s has the name key of Mint Parade', (name) => {
+  expect(toNameKey(name)).toBe(toNameKey('Mint Parade'));
+});
 
 test('names of punctuation alone keep distinct keys', () => {
   expect(toNameKey('!!!')).not.toBe(toNameKey('...'));
