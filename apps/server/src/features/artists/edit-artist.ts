@@ -19,10 +19,7 @@ const STATUS_COPY_KEYS = {
   active: { summary: 'rights.artistRestoredDecision', body: 'rights.artistRestoredNotification' },
 } as const;
 
-/**
- * Changes only the status, so restoring an artist brings everything back. Repeating a change has no effect.
- * The caller invalidates the live ranking after the commit.
- */
+/** Changes only the status, so restoring an artist brings everything back. Repeating a change has no effect. */
 export async function setArtistStatus(
   trx: Transaction,
   { operatorId, artistId, now }: ArtistEdit,
@@ -55,7 +52,7 @@ export async function setArtistStatus(
   });
 }
 
-/** Returns false when `correction` changes nothing. The caller invalidates the live ranking after the commit. */
+/** Returns false when `correction` changes nothing. */
 export async function correctArtist(
   trx: Transaction,
   { operatorId, artistId, now }: ArtistEdit,

@@ -3,7 +3,7 @@ import type { Messages } from '../language';
 /** Every number is a placeholder, so that the screen shows the server's values rather than this build's. */
 export const operatingPolicyCopy = {
   title: { en: 'Operating policy', ko: '운영 정책' },
-  hint: { en: 'Every rule, number and roulette odd', ko: '모든 규칙과 수치, 룰렛 확률' },
+  hint: { en: 'Every rule, with the roulette’s odds', ko: '모든 규칙과 수치, 룰렛 확률' },
   intro: {
     en: 'The same rules apply to every fandom. These numbers are the ones in force right now.',
     ko: '모든 팬덤에 같은 규칙이 적용돼요. 아래 수치는 지금 실제로 적용 중인 값이에요.',
@@ -87,8 +87,8 @@ export const operatingPolicyCopy = {
     ko: '디자인은 텍스트, 자체 제작물, 사용 허락을 받은 자료로만 만들고 팬 광고임을 밝혀요. 게시판 사진은 쓰지 않아요.',
   },
   adOwedRule: {
-    en: 'If a station refuses an ad or a design is withdrawn, we publish why, and the ad stays owed.',
-    ko: '역에서 광고를 거절하거나 디자인이 철회되면 사유를 공개하고, 광고는 다시 진행해요.',
+    en: 'If a station refuses an ad or a design is withdrawn, we publish why. An ad that has not ended stays owed.',
+    ko: '역에서 광고를 거절하거나 디자인이 철회되면 사유를 공개하고, 끝나지 않은 광고는 다시 진행해요.',
   },
   photosHeading: { en: 'Photos', ko: '사진' },
   profileImageRule: {
@@ -113,7 +113,7 @@ export const operatingPolicyCopy = {
     ko: '아티스트 등록은 팬의 요청일 뿐 승인이나 보증이 아니에요. 아티스트, 소속사, 사진 권리자는 정정이나 삭제를 요청할 수 있고, 결정은 운영자가 해요.',
   },
   hiddenArtistRule: {
-    en: 'If an artist is hidden, the gauge freezes and its ads stay owed. Fans keep their points and can choose another artist at once.',
-    ko: '아티스트가 숨겨지면 게이지는 멈추고 달성한 광고는 유지돼요. 팬은 포인트를 그대로 갖고 바로 다른 아티스트를 선택할 수 있어요.',
+    en: 'If an artist is hidden, the gauge freezes, the board closes, the fandom leaves the ranking, and its ads stay owed. Fans keep their points and can choose another artist at once. Listing the artist again brings it all back.',
+    ko: '아티스트가 숨겨지면 게이지가 멈추고 게시판이 닫히며 랭킹에서 빠지지만, 달성한 광고는 유지돼요. 팬은 포인트를 그대로 갖고 바로 다른 아티스트를 선택할 수 있어요. 다시 공개되면 모두 돌아와요.',
   },
 } satisfies Messages;

@@ -27,8 +27,8 @@ const formCopy = {
     ko: '이 아티스트의 광고 디자인은 아직 공개되지 않았어요.',
   },
   noMatchBody: {
-    en: 'Try another spelling or the group’s name.',
-    ko: '다른 표기나 그룹 이름으로 검색해 보세요.',
+    en: 'Try another spelling or the group’s name. A hidden artist can be opened from the decision log.',
+    ko: '다른 표기나 그룹 이름으로 검색해 보세요. 숨겨진 아티스트는 결정 기록에서 열 수 있어요.',
   },
   artistSubject: { en: 'Artist listing', ko: '아티스트 등록 정보' },
   campaignSubject: { en: 'Ad design, round {{round}}', ko: '{{round}}라운드 광고 디자인' },

@@ -40,12 +40,12 @@ export const termsSections: LegalSection[] = [
         ko: '포인트는 현금 가치와 유효기간이 없습니다. 구매, 판매, 양도, 출금할 수 없으며, 게이지에 채운 포인트는 되돌릴 수 없습니다.',
       },
       {
-        en: 'Every completed round wins one ad, which the operator books and pays for. The operator decides its station, dates and design under the operating policy. If an ad is refused or pulled, we publish why and it stays owed.',
-        ko: '라운드를 달성할 때마다 운영자가 비용을 부담해 광고 한 건을 진행합니다. 역, 기간, 디자인은 운영 정책에 따라 운영자가 정합니다. 광고가 거절되거나 중단되면 사유를 공개하고 다시 진행합니다.',
+        en: 'Every completed round wins one ad, at no charge to fans. The operator decides its station, dates and design under the operating policy. If an ad is refused or pulled, we publish why and it stays owed.',
+        ko: '라운드를 달성할 때마다 팬의 비용 부담 없이 광고 한 건을 진행합니다. 역, 기간, 디자인은 운영 정책에 따라 운영자가 정합니다. 광고가 거절되거나 중단되면 사유를 공개하고 다시 진행합니다.',
       },
       {
-        en: 'The app may show labelled advertising. Advertisers have no say over gauges, ranks or subway ads.',
-        ko: '앱에는 광고임을 표시한 상업 광고가 나올 수 있습니다. 광고주는 게이지, 순위, 지하철 광고에 관여하지 않습니다.',
+        en: 'The app may show labelled advertising. It gives advertisers no way to change a gauge, a rank or a subway ad.',
+        ko: '앱에는 광고임을 표시한 상업 광고가 나올 수 있습니다. 앱에는 광고주가 게이지, 순위, 지하철 광고를 바꿀 수 있는 기능이 없습니다.',
       },
     ],
   },
@@ -61,8 +61,8 @@ export const termsSections: LegalSection[] = [
         ko: '사진에 대한 권리는 이용자에게 있습니다. 삭제하기 전까지 사진은 게시판에 표시되고, 이달의 사진이 되면 아티스트의 공개 프로필 사진으로 쓰입니다. 광고에는 쓰지 않습니다.',
       },
       {
-        en: `A photo can be hidden after reports or a rights holder’s request. If it is hidden or deleted within ${PHOTO_REVERSAL_WINDOW_HOURS} hours, its points are taken back, even if your balance goes below zero.`,
-        ko: `신고나 권리자 요청으로 사진이 숨겨질 수 있습니다. 올린 지 ${PHOTO_REVERSAL_WINDOW_HOURS}시간 안에 숨겨지거나 삭제되면 잔액이 음수가 되더라도 받은 포인트를 회수합니다.`,
+        en: `A photo can be hidden after reports, at a rights holder’s request, or by an operator for breaking these terms. If it is hidden or deleted within ${PHOTO_REVERSAL_WINDOW_HOURS} hours, its points are taken back, even if your balance goes below zero.`,
+        ko: `신고, 권리자 요청, 약관 위반에 대한 운영자 조치로 사진이 숨겨질 수 있습니다. 올린 지 ${PHOTO_REVERSAL_WINDOW_HOURS}시간 안에 숨겨지거나 삭제되면 잔액이 음수가 되더라도 받은 포인트를 회수합니다.`,
       },
     ],
   },
@@ -70,8 +70,8 @@ export const termsSections: LegalSection[] = [
     title: { en: 'Fair play', ko: '이용 제한' },
     paragraphs: [
       {
-        en: 'Don’t pose as an artist, an agency or our staff, use several accounts, or automate missions. An operator may reset a nickname or suspend an account, and tells you why. While suspended you can still read, send an inquiry and delete your account.',
-        ko: '아티스트·소속사·운영진 사칭, 다중 계정, 미션 자동화는 금지됩니다. 운영자는 사유를 알리고 닉네임을 초기화하거나 이용을 정지할 수 있습니다. 정지 중에도 열람, 문의, 탈퇴는 할 수 있습니다.',
+        en: 'Don’t pose as an artist, an agency or our staff, use several accounts, or automate missions. An operator may reset a nickname or suspend an account, and tells you why. While suspended you can’t earn, fill, post or PICK, but you can still read, send an inquiry and delete your account.',
+        ko: '아티스트·소속사·운영진 사칭, 다중 계정, 미션 자동화는 금지됩니다. 운영자는 사유를 알리고 닉네임을 초기화하거나 이용을 정지할 수 있습니다. 정지 중에는 포인트 적립, 채우기, 게시, PICK이 제한되며 열람, 문의, 탈퇴는 할 수 있습니다.',
       },
       {
         en: 'An operator may hide an artist, with a public reason. You keep your points, and ads already won stay owed.',
