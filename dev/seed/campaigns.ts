@@ -85,10 +85,9 @@ async function announceSampleAd(
   return { announcement, design, artistId };
 }
 
-async function addSamplePhotos(
-  state: SeedState,
-  { announcement, design }: Awaited<ReturnType<typeof announceSampleAd>>,
-) {
+type AnnouncedAd = Awaited<ReturnType<typeof announceSampleAd>>;
+
+async function addSamplePhotos(state: SeedState, { announcement, design }: AnnouncedAd) {
   if (design === null) throw new Error(`Campaign ${announcement.campaignId} has no design to photograph`);
   state.clock.setTime(addHours(state.clock.now(), 24));
   const urls: string[] = [];
@@ -97,8 +96,8 @@ async function addSamplePhotos(
   await addStationPhotos(state.context, { ...announcement, urls });
 }
 
-/** Gives the leading fandom an ended ad, an ad that the station refused, and its own target. */
-async function seedLeaderAds(state: SeedState): Promise<void> {
+/** Gives the leading fandom an ended ad, and returns its second, scheduled one. */
+async function seedLeaderAds(state: SeedState): Promise<AnnouncedAd> {
   const endedAd = await announceSampleAd(state, {
     artistName: 'ORBIT7',
     round: 1,
@@ -111,7 +110,7 @@ async function seedLeaderAds(state: SeedState): Promise<void> {
   });
   await addSamplePhotos(state, endedAd);
 
-  const { announcement, artistId } = await announceSampleAd(state, {
+  return announceSampleAd(state, {
     artistName: 'ORBIT7',
     round: 2,
     station: 'Samseong',
@@ -119,6 +118,12 @@ async function seedLeaderAds(state: SeedState): Promise<void> {
     dayOffsets: [10, 23],
     rightsBasis: 'textOnly',
   });
+}
+
+async function seedRefusalAndTarget(
+  state: SeedState,
+  { announcement, artistId }: AnnouncedAd,
+): Promise<void> {
   state.clock.setTime(addHours(state.clock.now(), 14));
   await requeueCampaign(state.context, {
     ...announcement,
@@ -132,7 +137,7 @@ async function seedLeaderAds(state: SeedState): Promise<void> {
   });
 }
 
-async function seedRunningAd(state: SeedState): Promise<void> {
+async function seedRunningAd(state: SeedState): Promise<AnnouncedAd> {
   const runningAd = await announceSampleAd(state, {
     artistName: state.sampleFandom.name,
     round: 1,
@@ -150,7 +155,7 @@ async function seedRunningAd(state: SeedState): Promise<void> {
     endDate: addDays(announcement.endDate, 1),
     reason: 'The board was under repair.',
   });
-  await addSamplePhotos(state, runningAd);
+  return runningAd;
 }
 
 async function seedScheduledAds(state: SeedState): Promise<void> {
@@ -174,9 +179,12 @@ async function seedScheduledAds(state: SeedState): Promise<void> {
 }
 
 export async function seedCampaigns(state: SeedState): Promise<void> {
-  await seedLeaderAds(state);
+  // The operator log lists entries by insertion, so these steps run in chronological order.
+  const refusedAd = await seedLeaderAds(state);
+  const runningAd = await seedRunningAd(state);
   await seedScheduledAds(state);
-  await seedRunningAd(state);
+  await addSamplePhotos(state, runningAd);
+  await seedRefusalAndTarget(state, refusedAd);
 
   const { db } = state.context;
   for (const { id: userId } of [state.sampleFan, state.operator]) {
