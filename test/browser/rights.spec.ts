@@ -63,9 +63,6 @@ test('a signed-out request hides an artist, its fan moves on, and a restore brin
   });
 
   await test.step('the fan sees why, and moves on with every point', async () => {
-    // No reload, so the app still holds the profile from before the cooldown was lifted.
-    await openTab(fanPage, 'Ranking');
-    await openTab(fanPage, 'Home');
     await expect(getVisibleText(fanPage, `Reason: ${reason}`, { exact: true })).toBeVisible();
     await getButton(fanPage, 'Choose another artist').click();
     await chooseArtist(fanPage, 'ORBIT7');

@@ -1,8 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
 import { useCopy } from '@/hooks/app/useCopy';
-import { useFocusSubscription } from '@/hooks/app/useFocusSubscription';
+import { useLiveArtist } from '@/hooks/artists/useLiveArtist';
 import { useProfile } from '@/hooks/auth/useProfile';
-import { queries } from '@/lib/api/client';
 import { openFillSheet } from '@/lib/stores/fill-sheet';
 import { HiddenArtistNotice } from '../independence/HiddenArtistNotice';
 import { DailyResultCard } from '../ranking/DailyResultCard';
@@ -13,7 +11,7 @@ import { LiveGaugeCard } from './LiveGaugeCard';
 export function HomeGauge({ artistId }: { artistId: string }) {
   const { t } = useCopy();
   const { points } = useProfile();
-  const { data: artist } = useQuery({ ...queries.artists.getOne(artistId), ...useFocusSubscription() });
+  const artist = useLiveArtist(artistId);
   if (artist?.status === 'hidden') return <HiddenArtistNotice artist={artist} />;
   return (
     <>

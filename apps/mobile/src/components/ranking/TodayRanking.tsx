@@ -1,6 +1,6 @@
 import { addDays } from '@cheerline/shared/rules/calendar';
 import { useDayKey } from '@/hooks/app/useServerClock';
-import { useOwnArtist } from '@/hooks/artists/useOwnArtist';
+import { useLiveArtist } from '@/hooks/artists/useLiveArtist';
 import { useProfile } from '@/hooks/auth/useProfile';
 import { useDayRankingQuery, useStandingQuery } from '@/hooks/ranking/useRankingQueries';
 import { NoArtistState } from '../artists/NoArtistState';
@@ -12,7 +12,7 @@ import { CountingNotice } from './CountingNotice';
 import { RankingList } from './RankingList';
 
 function OwnStanding({ artistId, isListLoaded }: { artistId: string; isListLoaded: boolean }) {
-  const artist = useOwnArtist();
+  const artist = useLiveArtist(artistId);
   const standingQuery = useStandingQuery(artistId);
   const standing = standingQuery.data;
   if (!standing) {
