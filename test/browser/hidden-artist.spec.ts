@@ -19,3 +19,10 @@ test("an open Ranking says why the fan's artist was hidden", async ({ page, serv
   await setArtistStatus(server, artistId, 'hidden', 'On a break.');
   await expect(getVisibleText(page, 'Reason: On a break.', { exact: true })).toBeVisible();
 });
+
+test("a hidden artist's open round says that it is paused", async ({ page, server }) => {
+  const artistId = await server.createArtist();
+  await setArtistStatus(server, artistId, 'hidden', 'On a break.');
+  await page.goto(`/round/${artistId}/1`);
+  await expect(getVisibleText(page, 'This round is paused')).toContainText('On a break.');
+});

@@ -5,6 +5,7 @@ import TrainFront from 'lucide-react-native/icons/train-front';
 import { useCopy } from '@/hooks/app/useCopy';
 import { GaugeCard } from '../gauge/GaugeCard';
 import { AllRoundsRow } from '../gauge/GaugeLinkRows';
+import { FrozenGaugeNotice } from '../independence/FrozenGaugeNotice';
 import { AppText } from '../ui/AppText';
 import { Card, RowGroup } from '../ui/Card';
 import { MenuRow } from '../ui/MenuRow';
@@ -26,6 +27,7 @@ export function RoundDetails({ artistId, round }: { artistId: string; round: Rou
 
   return (
     <>
+      {completedOn === null && <FrozenGaugeNotice artistId={artistId} />}
       <GaugeCard gauge={round} badge={<RoundStatusBadge round={round} />}>
         {completedOn !== null && (
           <AppText variant="strong">{t('rounds.completedOn', { completedOn })}</AppText>

@@ -44,5 +44,9 @@ export const artistListingCopy = {
     en: 'Your {{balance, points}} stays yours, and you can choose another artist at once.',
     ko: '보유 포인트는 {{balance, points}} 그대로예요. 지금 바로 다른 아티스트를 선택할 수 있어요.',
   },
+  frozenRound: {
+    en: 'This round is paused while the artist is not listed. Reason: {{hiddenReason}}',
+    ko: '아티스트가 숨겨진 동안 이 라운드는 멈춰 있어요. 사유: {{hiddenReason}}',
+  },
   chooseAnotherArtist: { en: 'Choose another artist', ko: '다른 아티스트 선택' },
 } satisfies Messages;
