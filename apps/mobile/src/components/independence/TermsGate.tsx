@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { router, useIsFocused, usePathname } from 'expo-router';
-import { Modal, StyleSheet, View } from 'react-native';
+import { BackHandler, Modal, StyleSheet, View } from 'react-native';
 import { useCopy } from '@/hooks/app/useCopy';
 import { useProfile } from '@/hooks/auth/useProfile';
 import { useSignOut } from '@/hooks/auth/useSignOut';
@@ -67,7 +67,13 @@ export function TermsGate() {
   if (!policy || acceptedVersion >= policy.termsVersion || !isCoveredRoute) return null;
 
   return (
-    <Modal aria-label={t('policy.gateTitle')} transparent statusBarTranslucent navigationBarTranslucent>
+    <Modal
+      aria-label={t('policy.gateTitle')}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={() => BackHandler.exitApp()}
+    >
       {/* Takes the modal's initial focus, which would otherwise outline the scroll view in a browser. */}
       <View tabIndex={-1} style={styles.column}>
         <Screen
