@@ -11,6 +11,8 @@ export type Transaction = KyselyTransaction<Tables>;
 const POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 5_000;
 const LOCK_TIMEOUT_MS = 8_000;
+/** With the system default, a query to a host that has disappeared waits for two hours. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
 /** Releases the row locks of a process that hangs inside a transaction. */
 const IDLE_IN_TRANSACTION_TIMEOUT_MS = 15_000;
 
@@ -44,6 +46,7 @@ export async function openDatabase(
     application_name: 'cheerline',
     max: POOL_SIZE,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     lock_timeout: LOCK_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_IN_TRANSACTION_TIMEOUT_MS,

@@ -2,7 +2,16 @@ import pg from 'pg';
 
 // SQLSTATE prefixes: connection, transaction rollback, resources, refused connection, lock timeout, operator intervention.
 const TRANSIENT_SQLSTATE = /^(08|25P03|40|53|55000|55P03|57)/;
-const SOCKET_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT'];
+const SOCKET_ERROR_CODES = [
+  'EAI_AGAIN',
+  'ECONNREFUSED',
+  'ECONNRESET',
+  'EHOSTUNREACH',
+  'ENETUNREACH',
+  'ENOTFOUND',
+  'EPIPE',
+  'ETIMEDOUT',
+];
 // pg reports these conditions as plain errors without a code.
 const CONNECTION_ERROR_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
