@@ -17,6 +17,7 @@ export interface AppSettings {
 
 const requiredString = z.string('is required').trim().min(1, 'is required');
 const portSchema = z.coerce.number('must be a port number').int().min(0).max(65535);
+const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
 function createUrlSchema(protocol: RegExp, example: string) {
   return requiredString.pipe(z.url({ protocol, error: `must be a URL such as ${example}` }));
@@ -45,7 +46,11 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   TRUSTED_PROXIES: z
     .string()
     .default('')
-    .transform((list) => list.split(/[\s,]+/).filter(Boolean)),
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .refine(
+      (entries) => entries.every((entry) => proxyAddressSchema.safeParse(entry).success),
+      'must list IP addresses or CIDR ranges',
+    ),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error').default('info'),
 });
 
