@@ -20,7 +20,8 @@ interface WebAppOptions {
   linkPreviews: LinkPreviews;
 }
 
-const FILE_OR_HEALTH_PATH = /^(\/health|[^?]*\.\w+)(\?|$)/;
+const FILE_OR_HEALTH_PATH = /^(\/health|\/\.well-known\/[^?]*|[^?]*\.\w+)(\?|$)/;
+const APPLE_ASSOCIATION_PATH = '/.well-known/apple-app-site-association';
 const CONTENT_HASH = /[.-][0-9a-f]{32}\b/;
 
 /** The API and the web app share paths such as `/ranking`. Only browser navigation asks for HTML. */
@@ -78,6 +79,11 @@ export async function registerWebApp(
         'cache-control',
         CONTENT_HASH.test(request.url) ? 'public, max-age=31536000, immutable' : 'no-cache',
       );
+      done();
+    });
+    // iOS requires the JSON type for this file, which has no extension to derive it from.
+    files.addHook('onSend', (request, reply, _payload, done) => {
+      if (request.routeOptions.url === APPLE_ASSOCIATION_PATH) reply.type('application/json');
       done();
     });
     await files.register(fastifyStatic, {
