@@ -48,6 +48,18 @@ test("approval also answers other fans' requests for the same artist", async ({ 
   expect((await server.getJson('/artist-requests', secondFan)).items).toMatchObject([{ status: 'approved' }]);
 });
 
+test('approval also answers requests that match the corrected details', async ({ server }) => {
+  const [firstFan, secondFan] = await server.createFans(2);
+  const misspelledRequest = await requestArtist(server, firstFan, 'Ambre Signal');
+  await requestArtist(server, secondFan, 'Amber Signal');
+
+  await decideRequest(server, misspelledRequest.id, 'approve', {
+    details: { name: 'Amber Signal', debutDate: '2023-04-12', aliases: '' },
+  });
+
+  expect((await server.getJson('/artist-requests', secondFan)).items).toMatchObject([{ status: 'approved' }]);
+});
+
 test('a rejection pushes its reason to the fan', async ({ server }) => {
   const fan = await server.createFan();
   await server.sendRequest('PUT', '/me/push-token', { caller: fan, body: { token: 'device-token' } });

@@ -3,7 +3,7 @@ import { localize } from '@cheerline/shared/copy';
 import type { AppContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { createNotFoundError } from '../../db/not-found';
-import { createArtist, type ArtistDetails } from '../artists/create-artist';
+import { buildIdentityKey, createArtist, type ArtistDetails } from '../artists/create-artist';
 import { lockSubject } from '../../db/advisory-lock';
 import { publishNotification } from '../notifications/publish';
 import { recordOperatorAction } from '../operator-log/record';
@@ -25,7 +25,7 @@ async function lockPendingRequest(trx: Transaction, requestId: string) {
   return request;
 }
 
-/** Lists the artist, approves every pending request for it, and returns the artist's id. */
+/** Lists the artist, approves every pending request for it as typed or as corrected, and returns its id. */
 export function approveRequest(
   { db, clock }: AppContext,
   { operatorId, requestId, details }: Decision & { details?: ArtistDetails },
@@ -33,18 +33,23 @@ export function approveRequest(
   return db.transaction().execute(async (trx) => {
     const request = await lockPendingRequest(trx, requestId);
     const now = clock.now();
-    const { name } = details ?? request;
-    const artistId = await createArtist(trx, details ?? request, now);
+    const artist = details ?? request;
+    const { name } = artist;
+    const artistId = await createArtist(trx, artist, now);
 
     const approvedRequests = await trx
       .updateTable('artistRequests')
       .set({ status: 'approved', artistId })
       .where('status', '=', 'pending')
-      .where('identityKey', '=', request.identityKey)
-      .where('debutDate', '=', request.debutDate)
+      .where((eb) =>
+        eb.or([
+          eb.and({ identityKey: request.identityKey, debutDate: request.debutDate }),
+          eb.and({ identityKey: buildIdentityKey(artist), debutDate: artist.debutDate }),
+        ]),
+      )
       .returning('userId')
       .execute();
-    for (const { userId } of approvedRequests) {
+    for (const userId of new Set(approvedRequests.map((approvedRequest) => approvedRequest.userId))) {
       await publishNotification(trx, {
         audience: { type: 'user', userId },
         title: localize('artistRequests.approvedNotificationTitle', { name }),
