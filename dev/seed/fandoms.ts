@@ -107,17 +107,5 @@ export async function seedFandoms(context: AppContext) {
     email: SAMPLE_FAN_EMAIL,
     nickname: 'mintchoco',
   });
-  await requestArtist(context, sampleFan.id, {
-    name: 'Moon Garden',
-    group: null,
-    debutDate: '2023-04-12',
-    note: null,
-  });
-  await requestArtist(context, sampleFan.id, {
-    name: 'Amber Signal',
-    group: null,
-    debutDate: '2026-10-05',
-    note: 'A five-member band that debuted last autumn.',
-  });
   return { operator, sampleFan, sampleFandom, fandoms };
 }

@@ -2,6 +2,7 @@ import { runExclusively } from '@cheerline/server/db/advisory-lock';
 import type { Server } from '@cheerline/server/server';
 import { addDays, getDayStart, toDayKey } from '@cheerline/shared/rules/calendar';
 import { createFrozenClock } from '../stand-ins/clock';
+import { seedArtistRequests } from './artist-requests';
 import { seedFandoms } from './fandoms';
 import { HISTORY_DAY_COUNT, seedHistory } from './history';
 import type { SeedState } from './state';
@@ -18,6 +19,7 @@ const SEED_STEPS: ((state: SeedState) => Promise<void>)[] = [
   seedBoard,
   seedRights,
   seedSupport,
+  seedArtistRequests,
 ];
 
 /** Fills a database that has no accounts with sample data, by calling the server's own feature functions. */
