@@ -1,6 +1,6 @@
 import { execFileSync, spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, realpath, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
@@ -18,7 +18,7 @@ let buildDirectory;
 
 // The build lives outside the repository, so it can resolve only its own production dependencies.
 beforeAll(async () => {
-  buildDirectory = await mkdtemp(path.join(tmpdir(), 'cheerline-dist-'));
+  buildDirectory = await mkdtemp(path.join(await realpath(tmpdir()), 'cheerline-dist-'));
   await buildDistribution(buildDirectory);
   execFileSync(
     'npm',
@@ -91,6 +91,26 @@ test('an empty database goes through the first operator, the first artist, a fan
 
 test('the server and web bundles contain no stand-in', async () => {
   expect(findStandIns(await readJavaScript(buildDirectory))).toEqual([]);
+});
+
+test.for(['main.js', 'ops.js'])('%s is built from no file in dev/', async (fileName) => {
+  const { sources } = JSON.parse(await readFile(path.join(buildDirectory, `${fileName}.map`), 'utf8'));
+  const rootDirectories = sources.map(
+    (source) => path.relative('.', path.resolve(buildDirectory, source)).split(path.sep)[0],
+  );
+
+  expect(rootDirectories).toContain('apps');
+  expect(rootDirectories).not.toContain('dev');
+});
+
+test('no SMS, push or ad port is handed in', async () => {
+  const server = await startProduction();
+
+  expect((await server.sendRequest('GET', '/features')).body).toEqual({
+    sms: false,
+    push: false,
+    rewardedAds: false,
+  });
 });
 
 test('the web bundle is at most 1.2 MB gzipped', async () => {
