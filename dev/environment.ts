@@ -23,3 +23,5 @@ export function readDevEnvironment() {
   const appUrl = environment.WEB_DIRECTORY === undefined ? `http://${host}:${environment.APP_PORT}` : apiUrl;
   return { ...environment, apiUrl, appUrl };
 }
+
+export type DevEnvironment = ReturnType<typeof readDevEnvironment>;

@@ -4,8 +4,8 @@ import { createDevServer } from './create-dev-server';
 import { createDatabaseIfMissing } from './databases';
 import { readDevEnvironment } from './environment';
 import { seedEmptyDatabase } from './seed';
-import { SAMPLE_FAN_EMAIL, SAMPLE_OPERATOR_EMAIL } from './seed/fandoms';
 import { openPersistentClock } from './stand-ins/clock';
+import { formatStartupMessage } from './startup-message';
 
 runEntryPoint(async () => {
   const environment = readDevEnvironment();
@@ -28,13 +28,5 @@ runEntryPoint(async () => {
     await clock.close();
   });
 
-  const sampleAccounts =
-    environment.SEED === 'sample' ? `${SAMPLE_FAN_EMAIL}, ${SAMPLE_OPERATOR_EMAIL} or ` : '';
-  console.log(`
-Cheerline is running.
-  App          ${environment.appUrl}
-  API          ${environment.apiUrl}
-  Dev console  http://localhost:${environment.PORT}/dev
-Sign in with ${sampleAccounts}any new address, and read the code in the dev console.
-`);
+  console.log(formatStartupMessage(environment, process.argv.includes('--with-expo')));
 });

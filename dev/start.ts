@@ -8,7 +8,7 @@ runEntryPoint(async () => {
   const { APP_PORT, LAN_HOST, apiUrl } = readDevEnvironment();
   const { result } = concurrently(
     [
-      { name: 'api', command: 'node --import tsx dev/server.ts' },
+      { name: 'api', command: 'node --import tsx dev/server.ts --with-expo' },
       {
         name: 'app',
         command: `npx expo start --port ${APP_PORT}`,

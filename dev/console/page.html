@@ -56,6 +56,10 @@
         color: #63636b;
         white-space: pre-wrap;
       }
+      .messages {
+        max-height: 280px;
+        overflow-y: auto;
+      }
       .messages:empty::before {
         content: 'Nothing sent yet.';
         color: #63636b;
@@ -71,6 +75,10 @@
     </p>
     <p id="status" role="status"></p>
     <section>
+      <h2>Mail</h2>
+      <div id="mail" class="messages"></div>
+    </section>
+    <section>
       <h2>Clock</h2>
       <p id="clock"></p>
       <button id="advance-clock">Jump past midnight KST</button>
@@ -82,10 +90,6 @@
         <input name="points" aria-label="Points" value="1,000" size="9" />
         <button>Give points</button>
       </form>
-    </section>
-    <section>
-      <h2>Mail</h2>
-      <div id="mail" class="messages"></div>
     </section>
     <section>
       <h2>SMS</h2>

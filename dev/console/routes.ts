@@ -50,8 +50,9 @@ export const devConsolePlugin: FastifyPluginCallbackZod<DevConsoleOptions> = (
   }
 
   // The origin check stops a web page from reading sign-in codes through the developer's own browser.
+  // A same-origin GET has no Origin header, so its Host header is checked instead.
   app.addHook('onRequest', ({ socket, headers }, _reply, next) => {
-    const isLocalOrigin = headers.origin === undefined || LOOPBACK_ORIGIN.test(headers.origin);
+    const isLocalOrigin = LOOPBACK_ORIGIN.test(headers.origin ?? `http://${headers.host}`);
     next(
       LOOPBACK_ADDRESS.test(socket.remoteAddress ?? '') && isLocalOrigin ? undefined : createNotFoundError(),
     );

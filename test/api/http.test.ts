@@ -75,3 +75,8 @@ test('the dev console does not answer a non-loopback caller', async ({ server })
   const response = await server.app.inject({ url: '/dev/mail', remoteAddress: '192.0.2.1' });
   expect(response.statusCode).toBe(404);
 });
+
+test('the dev console does not answer under a non-loopback host name', async ({ server }) => {
+  const response = await server.sendRequest('GET', '/dev/mail', { headers: { host: 'other.test' } });
+  expect(response.status).toBe(404);
+});
