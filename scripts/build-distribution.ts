@@ -50,7 +50,7 @@ export async function buildDistribution(outputDirectory: string): Promise<void> 
   await bundleServer(['apps/server/src/main.ts', 'apps/server/src/ops.ts'], outputDirectory);
 
   const { name, version, engines } = rootPackage;
-  const scripts = { start: 'node --enable-source-maps main.js', ops: 'node ops.js' };
+  const scripts = { start: rootPackage.scripts.start.replace('dist/', ''), ops: 'node ops.js' };
   const manifest = { name, version, private: true, type: 'module', engines, scripts, dependencies };
   await writeFile(path.join(outputDirectory, 'package.json'), JSON.stringify(manifest, null, 2));
 
