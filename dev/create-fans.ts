@@ -12,7 +12,7 @@ import { subHours } from 'date-fns/subHours';
 /** Keeps one INSERT below PostgreSQL's limit of 65,535 parameters. */
 const INSERT_BATCH_SIZE = 2_000;
 
-export interface FanOptions {
+interface FanOptions {
   points?: number;
   /** Makes the accounts existing fans of this artist, free to change it. Otherwise they have yet to choose. */
   artistId?: string;

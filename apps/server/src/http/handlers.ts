@@ -14,7 +14,7 @@ type Identity<E extends Endpoint> = E extends { defersAuthentication: true }
   ? { tokenHash: string }
   : IdentityByAccess[E['access']];
 
-export type HandlerInput<E extends Endpoint> = ParsedRequest<E> &
+type HandlerInput<E extends Endpoint> = ParsedRequest<E> &
   Identity<E> & { language: Language; request: FastifyRequest; reply: FastifyReply };
 
 /** One handler per endpoint in `Group`. A missing handler or a wrong response shape fails the type check. */

@@ -5,7 +5,7 @@ const TICK_INTERVAL_MS = 1000;
 
 let serverOffsetMs = 0;
 
-export function getServerTime(): Date {
+function getServerTime(): Date {
   return new Date(Date.now() + serverOffsetMs);
 }
 

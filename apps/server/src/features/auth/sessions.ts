@@ -32,7 +32,7 @@ export function readSignUpEmail(token: string): string {
   return Buffer.from(token.split('.')[1] ?? '', 'base64url').toString();
 }
 
-export interface NewSession {
+interface NewSession {
   token: string;
   userId: string | null;
   inviteCode?: string | null;

@@ -11,7 +11,7 @@ import { lockSubject } from '../../db/advisory-lock';
 import { consumeQuota, findQuotaError, recordQuotaUse } from './quotas';
 
 /** What a code proves, and the data that is held until it is redeemed. */
-export interface CodePurpose<Payload> {
+interface CodePurpose<Payload> {
   name: string;
   payloadSchema: z.ZodType<Payload>;
 }
