@@ -1,3 +1,6 @@
+import { setRoleByEmail } from '@cheerline/server/features/profile/roles';
+import { CODE_REQUEST_QUOTA } from '@cheerline/shared/rules/limits';
+import { requestSignIn, signUp } from '../support/accounts';
 import {
   chooseArtist,
   enterCode,
@@ -6,6 +9,7 @@ import {
   openTab,
   requestSignInMail,
   signInWithCode,
+  submitArtistRequest,
   submitFill,
   submitSignUpForm,
 } from './support/actions';
@@ -26,6 +30,39 @@ test('a newcomer signs up, picks an artist, checks in and fills', async ({ page,
   await submitFill(page, 10);
 
   await expect.poll(() => server.getJson(`/gauge/${artistId}`)).toMatchObject({ filled: 10 });
+});
+
+test('the first operator lists the first artist on an empty database', async ({ page, server }) => {
+  await page.goto('/');
+  await signInWithCode(page, server, email);
+  await submitSignUpForm(page);
+  await submitArtistRequest(page, 'Amber Signal');
+  await setRoleByEmail(server.db, email, 'operator');
+
+  await page.goto('/admin');
+  await getButton(page, 'Artist requests').click();
+  await getButton(page, 'Amber Signal').click();
+  await getButton(page, 'Approve and open round 1').click();
+
+  await expect.poll(() => server.getJson('/artists')).toMatchObject({ items: [{ name: 'Amber Signal' }] });
+});
+
+test('a code that was already mailed signs in after the mail limit is reached', async ({ page, server }) => {
+  await Promise.all(Array.from({ length: CODE_REQUEST_QUOTA.limit }, () => requestSignIn(server, email)));
+  await page.goto('/');
+  await signInWithCode(page, server, email);
+  await expect(page.getByLabel('Nickname')).toBeVisible();
+});
+
+test('a sign-up that another device has completed returns to Welcome', async ({ page, server }) => {
+  await page.goto('/');
+  await signInWithCode(page, server, email);
+  await page.getByLabel('Nickname').waitFor();
+  await signUp(server, email);
+
+  await submitSignUpForm(page);
+
+  await expect(getButton(page, 'Send me a sign-in link')).toBeVisible();
 });
 
 test('a code pasted with a space signs in', async ({ page, server }) => {

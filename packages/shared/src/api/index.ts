@@ -1,2 +1,2 @@
-export { ApiError, createFieldError, isClientError } from './api-error';
+export { ApiError, createFieldError, hasErrorCode, isClientError } from './api-error';
 export { endpoints, type Endpoints } from './registry';

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useCopy } from '@/hooks/app/useCopy';
 import { useArtistSearch } from '@/hooks/artists/useArtistSearch';
 import { useProfile } from '@/hooks/auth/useProfile';
@@ -21,6 +22,7 @@ import { ChooseArtistDialog } from './ChooseArtistDialog';
 
 // The selection is a route parameter, so that a shared link or a notification can preselect an artist.
 function selectArtist(artist: Artist): void {
+  Keyboard.dismiss();
   queryClient.setQueryData(queries.artists.getOne(artist.id).queryKey, artist);
   router.setParams({ artistId: artist.id });
 }

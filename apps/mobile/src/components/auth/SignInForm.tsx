@@ -1,9 +1,10 @@
-import { endpoints } from '@cheerline/shared/api';
+import { endpoints, hasErrorCode } from '@cheerline/shared/api';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCopy } from '@/hooks/app/useCopy';
 import { useApiForm } from '@/hooks/forms/useApiForm';
+import { showErrorToast } from '@/lib/api/error-message';
 import { requestSignIn } from '@/lib/api/sign-in';
 import { useSignInStore } from '@/lib/stores/session';
 import { colors, spacing } from '@/theme';
@@ -20,7 +21,13 @@ export function SignInForm() {
     schema: endpoints.requestSignIn.body,
     initialValues: { email: '' },
     onSubmit: async ({ email }) => {
-      await requestSignIn(email);
+      try {
+        await requestSignIn(email);
+      } catch (error) {
+        // Past the mail limit, the code screen still opens for the codes that were already sent.
+        if (!hasErrorCode(error, 'tooManyCodeRequests')) throw error;
+        showErrorToast(error);
+      }
       await useSignInStore.setState({ email });
       router.push('/verify');
     },

@@ -1,8 +1,9 @@
-import { endpoints } from '@cheerline/shared/api';
+import { endpoints, hasErrorCode } from '@cheerline/shared/api';
 import { useCopy } from '@/hooks/app/useCopy';
 import { useSignOut } from '@/hooks/auth/useSignOut';
 import { useApiForm } from '@/hooks/forms/useApiForm';
 import { api } from '@/lib/api/client';
+import { showErrorToast } from '@/lib/api/error-message';
 import { setProfile } from '@/lib/api/session';
 import { useEntryLinkStore } from '@/lib/stores/entry-link';
 import { LegalLinks } from '../policy/LegalLinks';
@@ -19,7 +20,16 @@ export function SignUpForm() {
   const form = useApiForm({
     schema: endpoints.signUp.body,
     initialValues: { nickname: '', birthDate: '', acceptedTerms: false },
-    onSubmit: async (body) => setProfile(await api.signUp({ body: { ...body, inviteCode } })),
+    onSubmit: async (body) => {
+      try {
+        setProfile(await api.signUp({ body: { ...body, inviteCode } }));
+      } catch (error) {
+        // Another device has completed the sign-up, so this session cannot continue.
+        if (!hasErrorCode(error, 'alreadySignedUp')) throw error;
+        showErrorToast(error);
+        signOut.mutate();
+      }
+    },
   });
 
   return (

@@ -1,4 +1,4 @@
-import { ApiError } from '@cheerline/shared/api';
+import { hasErrorCode } from '@cheerline/shared/api';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { queries } from '@/lib/api/client';
@@ -19,7 +19,6 @@ export function useProfileSync(): void {
   }, [data, dataUpdatedAt]);
 
   useEffect(() => {
-    if (error instanceof ApiError && error.code === 'signUpRequired')
-      void useProfileStore.setState({ needsSignUp: true });
+    if (hasErrorCode(error, 'signUpRequired')) void useProfileStore.setState({ needsSignUp: true });
   }, [error]);
 }

@@ -92,5 +92,8 @@ export const authErrors = {
     ko: `치어라인은 만 ${MINIMUM_AGE}세 이상만 가입할 수 있어요.`,
   },
   nicknameTaken: { en: 'That nickname is taken.', ko: '이미 사용 중인 닉네임이에요.' },
-  alreadySignedUp: { en: 'This e-mail address already has an account.', ko: '이미 가입된 이메일이에요.' },
+  alreadySignedUp: {
+    en: 'This e-mail address already has an account. Please sign in again.',
+    ko: '이미 가입된 이메일이에요. 다시 로그인해 주세요.',
+  },
 } satisfies Messages;
