@@ -28,8 +28,8 @@ const independenceCopy = {
   decisionsTitle: { en: 'Decision log', ko: '결정 기록' },
   decisionsHint: { en: 'What operators changed, and why', ko: '운영자가 무엇을 왜 바꿨는지' },
   decisionsIntro: {
-    en: 'Every operator decision that affects a fandom, newest first. Entries can’t be edited or removed.',
-    ko: '팬덤에 영향을 주는 운영자의 모든 결정을 최신순으로 공개해요. 기록은 고치거나 지울 수 없어요.',
+    en: 'Every operator decision that affects a fandom, newest first and dated in Korea time. Entries can’t be edited or removed.',
+    ko: '팬덤에 영향을 주는 운영자의 모든 결정을 최신순(한국 날짜 기준)으로 공개해요. 기록은 고치거나 지울 수 없어요.',
   },
   decisionsEmptyTitle: { en: 'No decisions yet', ko: '아직 결정 기록이 없어요' },
   decisionsEmptyBody: {
