@@ -27,12 +27,12 @@ async function blockFiles(trx: Transaction, { id, designUrl }: CampaignRow): Pro
 
 /**
  * Stops serving a design, removes it from every ad that uses the same file, and notifies the fans.
- * An ad that has not ended returns to pending and stays owed. The caller writes the operator log.
+ * An ad that has not ended returns to pending and stays owed. Returns the affected ads, for the operator log.
  */
 export async function withdrawDesign(
   trx: Transaction,
   { campaignId, reason, now }: Withdrawal,
-): Promise<void> {
+): Promise<CampaignRow[]> {
   const campaign = await lockCampaign(trx, campaignId);
   if (campaign.rightsBasis === null) throw new ApiError(409, 'campaignHasNoDesign');
   const affectedCampaigns =
@@ -50,4 +50,5 @@ export async function withdrawDesign(
     });
     await publishCampaignChange(trx, { kind: 'designWithdrawn', before, after, reason, now });
   }
+  return affectedCampaigns;
 }

@@ -1,7 +1,6 @@
 import { localize } from '@cheerline/shared/copy';
 import type { Transaction } from '../../db/database';
 import { lockCampaign } from '../campaigns/edits';
-import { selectCampaigns } from '../campaigns/select-campaigns';
 import { withdrawDesign } from '../campaigns/withdraw-design';
 import { recordOperatorAction } from '../operator-log/record';
 
@@ -15,13 +14,9 @@ export async function withdrawAndLogDesign(
     now,
   }: { operatorId: string; campaignId: string; reason: string; now: Date },
 ): Promise<void> {
-  const { designUrl, isDesignWithdrawn } = await lockCampaign(trx, campaignId);
+  const { isDesignWithdrawn } = await lockCampaign(trx, campaignId);
   if (isDesignWithdrawn) return;
-  const affectedCampaigns = await selectCampaigns(trx)
-    .where((eb) => eb('campaigns.id', '=', campaignId).or('designUrl', '=', designUrl))
-    .execute();
-
-  await withdrawDesign(trx, { campaignId, reason, now });
+  const affectedCampaigns = await withdrawDesign(trx, { campaignId, reason, now });
   for (const { id, artistId, artistName: name, round } of affectedCampaigns) {
     await recordOperatorAction(trx, {
       operatorId,
