@@ -15,6 +15,7 @@ import { addDays, toDayKey } from '@cheerline/shared/rules/calendar';
 import { ANNOUNCEMENT_DEADLINE_DAYS } from '@cheerline/shared/rules/campaigns';
 import { DEFAULT_GAUGE_TARGET } from '@cheerline/shared/rules/gauge';
 import { addHours } from 'date-fns/addHours';
+import { compareAsc } from 'date-fns/compareAsc';
 import { subDays } from 'date-fns/subDays';
 import { createFans } from '../create-fans';
 import { drawDesign, drawStationPhoto, type DesignStyle } from './ad-pictures';
@@ -24,14 +25,70 @@ const OVERDUE_FANDOM_SIZE = 32;
 const OVERDUE_WIN_DAYS_AGO = ANNOUNCEMENT_DEADLINE_DAYS + 2;
 const STATION_PHOTO_COUNT = 3;
 
-interface SampleAd extends Pick<Announcement, 'station' | 'location' | 'rightsBasis' | 'licenceNote'> {
+interface SampleAd {
   artistName: string;
   round: number;
+  details: Pick<Announcement, 'station' | 'location' | 'rightsBasis' | 'licenceNote'>;
   /** The first and last day on screen, counted from the day of the win. */
   dayOffsets: [number, number];
   /** Omitted for an ad without an image. */
   designStyle?: DesignStyle;
+  /** When set, the ad is postponed by one day. */
+  delayReason?: string;
+  /** When set, the ad returns to pending. */
+  requeueReason?: string;
+  hasStationPhotos?: boolean;
 }
+
+interface DeskAction {
+  time: Date;
+  run: () => Promise<void>;
+}
+
+const SAMPLE_ADS: SampleAd[] = [
+  {
+    artistName: 'ORBIT7',
+    round: 1,
+    details: {
+      station: 'Gangnam',
+      location: 'Wide CM board, by exit 11',
+      rightsBasis: 'licensed',
+      licenceNote: 'Illustration licensed by its creator for one month of display.',
+    },
+    dayOffsets: [1, 7],
+    designStyle: { color: '#4F46E5', isLandscape: true },
+    hasStationPhotos: true,
+  },
+  {
+    artistName: 'ORBIT7',
+    round: 2,
+    details: { station: 'Samseong', location: 'CM board, by exit 6', rightsBasis: 'textOnly' },
+    dayOffsets: [10, 23],
+    requeueReason: 'The station closed that passage for building work.',
+  },
+  {
+    artistName: 'Mint Parade',
+    round: 1,
+    details: { station: 'Hapjeong', location: 'CM board, transfer passage', rightsBasis: 'ownArtwork' },
+    dayOffsets: [1, 14],
+    designStyle: { color: '#0D9488' },
+    delayReason: 'The board was under repair.',
+    hasStationPhotos: true,
+  },
+  {
+    artistName: 'Velvet Hour',
+    round: 1,
+    details: { station: 'Hongik University', location: 'CM board, by exit 9', rightsBasis: 'ownArtwork' },
+    dayOffsets: [12, 25],
+    designStyle: { color: '#BE185D' },
+  },
+  {
+    artistName: 'Cobalt Youth',
+    round: 1,
+    details: { station: 'Jamsil', location: 'CM board, Line 8 concourse', rightsBasis: 'textOnly' },
+    dayOffsets: [14, 27],
+  },
+];
 
 /** Runs before the daily history, because an overdue win is older than its first day. */
 export async function seedOverdueWin({ context, clock, endTime }: SeedState): Promise<void> {
@@ -61,135 +118,69 @@ async function uploadPicture({ context, operator }: SeedState, source: Buffer): 
   return (await storeUpload(context, { owner, purpose: 'campaign', source })).url;
 }
 
-async function announceSampleAd(
-  state: SeedState,
-  { artistName, round, dayOffsets, designStyle, ...details }: SampleAd,
-) {
-  const { id, artistId, wonAt } = await selectCampaigns(state.context.db)
-    .where('artists.name', '=', artistName)
-    .where('round', '=', round)
-    .executeTakeFirstOrThrow();
-  state.clock.setTime(addHours(wonAt, 2));
-
-  const design = designStyle ? await drawDesign(artistName, designStyle) : null;
-  const announcement = {
-    ...details,
-    operatorId: state.operator.id,
-    campaignId: id,
-    startDate: addDays(toDayKey(wonAt), dayOffsets[0]),
-    endDate: addDays(toDayKey(wonAt), dayOffsets[1]),
-    designUrl: design && (await uploadPicture(state, design)),
-    reason: null,
-  };
-  await announceCampaign(state.context, announcement);
-  return { announcement, design, artistId };
-}
-
-type AnnouncedAd = Awaited<ReturnType<typeof announceSampleAd>>;
-
-async function addSamplePhotos(state: SeedState, { announcement, design }: AnnouncedAd) {
-  if (design === null) throw new Error(`Campaign ${announcement.campaignId} has no design to photograph`);
-  state.clock.setTime(addHours(state.clock.now(), 24));
+async function addSamplePhotos(state: SeedState, campaignId: string, design: Buffer): Promise<void> {
   const urls: string[] = [];
   for (let viewIndex = 0; viewIndex < STATION_PHOTO_COUNT; viewIndex++)
     urls.push(await uploadPicture(state, await drawStationPhoto(design, viewIndex)));
-  await addStationPhotos(state.context, { ...announcement, urls });
+  await addStationPhotos(state.context, { operatorId: state.operator.id, campaignId, urls });
 }
 
-/** Gives the leading fandom an ended ad, and returns its second, scheduled one. */
-async function seedLeaderAds(state: SeedState): Promise<AnnouncedAd> {
-  const endedAd = await announceSampleAd(state, {
-    artistName: 'ORBIT7',
-    round: 1,
-    station: 'Gangnam',
-    location: 'Wide CM board, by exit 11',
-    dayOffsets: [1, 7],
-    designStyle: { color: '#4F46E5', isLandscape: true },
-    rightsBasis: 'licensed',
-    licenceNote: 'Illustration licensed by its creator for one month of display.',
-  });
-  await addSamplePhotos(state, endedAd);
-
-  return announceSampleAd(state, {
-    artistName: 'ORBIT7',
-    round: 2,
-    station: 'Samseong',
-    location: 'CM board, by exit 6',
-    dayOffsets: [10, 23],
-    rightsBasis: 'textOnly',
-  });
-}
-
-async function seedRefusalAndTarget(
-  state: SeedState,
-  { announcement, artistId }: AnnouncedAd,
-): Promise<void> {
-  state.clock.setTime(addHours(state.clock.now(), 14));
-  await requeueCampaign(state.context, {
-    ...announcement,
-    reason: 'The station closed that passage for building work.',
-  });
-  await setGaugeTarget(state.context, {
+async function planDeskActions(state: SeedState, ad: SampleAd): Promise<DeskAction[]> {
+  const { context } = state;
+  const { id: campaignId, wonAt } = await selectCampaigns(context.db)
+    .where('artists.name', '=', ad.artistName)
+    .where('round', '=', ad.round)
+    .executeTakeFirstOrThrow();
+  const design = ad.designStyle ? await drawDesign(ad.artistName, ad.designStyle) : null;
+  const announcement = {
+    ...ad.details,
     operatorId: state.operator.id,
-    artistId,
-    target: 1_200_000,
-    reason: 'The fandom asked for wide boards, which cost more.',
-  });
-}
+    campaignId,
+    startDate: addDays(toDayKey(wonAt), ad.dayOffsets[0]),
+    endDate: addDays(toDayKey(wonAt), ad.dayOffsets[1]),
+    designUrl: design && (await uploadPicture(state, design)),
+    reason: null,
+  };
 
-async function seedRunningAd(state: SeedState): Promise<AnnouncedAd> {
-  const runningAd = await announceSampleAd(state, {
-    artistName: state.sampleFandom.name,
-    round: 1,
-    station: 'Hapjeong',
-    location: 'CM board, transfer passage',
-    dayOffsets: [1, 14],
-    designStyle: { color: '#0D9488' },
-    rightsBasis: 'ownArtwork',
-  });
-  const { announcement } = runningAd;
-  state.clock.setTime(addHours(state.clock.now(), 12));
-  await announceCampaign(state.context, {
-    ...announcement,
-    startDate: addDays(announcement.startDate, 1),
-    endDate: addDays(announcement.endDate, 1),
-    reason: 'The board was under repair.',
-  });
-  return runningAd;
-}
-
-async function seedScheduledAds(state: SeedState): Promise<void> {
-  await announceSampleAd(state, {
-    artistName: 'Velvet Hour',
-    round: 1,
-    station: 'Hongik University',
-    location: 'CM board, by exit 9',
-    dayOffsets: [12, 25],
-    designStyle: { color: '#BE185D' },
-    rightsBasis: 'ownArtwork',
-  });
-  await announceSampleAd(state, {
-    artistName: 'Cobalt Youth',
-    round: 1,
-    station: 'Jamsil',
-    location: 'CM board, Line 8 concourse',
-    dayOffsets: [14, 27],
-    rightsBasis: 'textOnly',
-  });
+  const actions = [{ time: addHours(wonAt, 2), run: () => announceCampaign(context, announcement) }];
+  if (ad.delayReason) {
+    const delayedAnnouncement = {
+      ...announcement,
+      startDate: addDays(announcement.startDate, 1),
+      endDate: addDays(announcement.endDate, 1),
+      reason: ad.delayReason,
+    };
+    actions.push({ time: addHours(wonAt, 14), run: () => announceCampaign(context, delayedAnnouncement) });
+  }
+  if (ad.requeueReason) {
+    const request = { ...announcement, reason: ad.requeueReason };
+    actions.push({ time: addHours(wonAt, 16), run: () => requeueCampaign(context, request) });
+  }
+  if (ad.hasStationPhotos && design)
+    actions.push({ time: addHours(wonAt, 38), run: () => addSamplePhotos(state, campaignId, design) });
+  return actions;
 }
 
 export async function seedCampaigns(state: SeedState): Promise<void> {
-  // The operator log lists entries by insertion, so these steps run in chronological order.
-  const refusedAd = await seedLeaderAds(state);
-  const runningAd = await seedRunningAd(state);
-  await seedScheduledAds(state);
-  await addSamplePhotos(state, runningAd);
-  await seedRefusalAndTarget(state, refusedAd);
-
-  const { db } = state.context;
-  for (const { id: userId } of [state.sampleFan, state.operator]) {
-    const win = await findUnseenWin(db, userId);
-    if (win) await markWinSeen(db, userId, win.campaignId);
+  const { context, clock, operator } = state;
+  const actions = (await Promise.all(SAMPLE_ADS.map((ad) => planDeskActions(state, ad)))).flat();
+  // The operator log is listed in insertion order.
+  for (const action of actions.sort((first, second) => compareAsc(first.time, second.time))) {
+    clock.setTime(action.time);
+    await action.run();
   }
-  state.clock.setTime(state.endTime);
+
+  // The history's rounds opened at the default target, so this change must follow all of them.
+  clock.setTime(state.endTime);
+  await setGaugeTarget(context, {
+    operatorId: operator.id,
+    artistId: state.fandoms.find((fandom) => fandom.name === 'ORBIT7')!.artistId,
+    target: 1_200_000,
+    reason: 'The fandom asked for wide boards, which cost more.',
+  });
+
+  for (const { id: userId } of [state.sampleFan, operator]) {
+    const win = await findUnseenWin(context.db, userId);
+    if (win) await markWinSeen(context.db, userId, win.campaignId);
+  }
 }
