@@ -49,6 +49,11 @@ test('a route refuses every URL but the one that the upload returned', async ({ 
     expect((await sendPhotoPost(server, poster, { url })).body.code, url).toBe('uploadNotFound');
 });
 
+test('an empty purpose means a board photo', async ({ server }) => {
+  await uploadImage(server, await server.createFan(), '');
+  expect(await server.db.selectFrom('media').select('purpose').execute()).toEqual([{ purpose: 'photo' }]);
+});
+
 test('only operators upload ad designs', async ({ server }) => {
   const response = await uploadFile(server, await server.createFan(), JPEG_FILE, 'campaign');
   expect(response).toMatchObject({ status: 403, body: { code: 'operatorOnly' } });

@@ -5,6 +5,12 @@ import { defineEndpoints } from '../endpoint';
 /** A URL that `uploadMedia` returned to the same account. */
 export const mediaUrlInputSchema = z.string().min(1).max(200);
 
+const DEFAULT_PURPOSE = 'photo' as const;
+const purposeInputSchema = z
+  .enum(MEDIA_PURPOSES)
+  .or(z.literal('').transform(() => DEFAULT_PURPOSE))
+  .default(DEFAULT_PURPOSE);
+
 export const mediaEndpoints = defineEndpoints({
   uploadMedia: {
     method: 'POST',
@@ -12,7 +18,7 @@ export const mediaEndpoints = defineEndpoints({
     summary: 'Stores the multipart image `file` as an upright JPEG without metadata, and returns its path',
     access: 'fan',
     allowsSuspended: true,
-    query: z.object({ purpose: z.enum(MEDIA_PURPOSES).default('photo') }),
+    query: z.object({ purpose: purposeInputSchema }),
     isMultipart: true,
     response: z.object({ url: z.string(), width: z.int(), height: z.int() }),
   },
