@@ -146,3 +146,10 @@ for (const [name, mimeType, expectedMessage] of [
     await expect(page.getByLabel('Caption')).toHaveValue('Encore');
   });
 }
+
+test('a HEIC file named a.jpg gets a refusal that names HEIC', async ({ page, server }) => {
+  await openUploadScreen(page, server);
+  const heicHeader = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic');
+  await choosePhoto(page, { name: 'a.jpg', mimeType: 'image/jpeg', buffer: heicHeader });
+  await expect(page.getByRole('alert')).toContainText("HEIC images aren't supported");
+});
