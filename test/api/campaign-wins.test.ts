@@ -14,6 +14,15 @@ function chooseArtist(server, fan, artistId) {
   return server.sendRequest('PUT', '/me/artist', { caller: fan, body: { artistId } });
 }
 
+/** Returns a fan who filled round 1 only, after another fan's fill completed rounds 1 to 3. */
+async function createFirstRoundSupporter(server) {
+  const artistId = await server.createArtist();
+  const fan = await server.createFan({ artistId, points: 10 });
+  await server.fillGauge(fan, 10);
+  await server.fillGauge(await server.createFan({ artistId, points: 3_000_000 }), 3_000_000);
+  return fan;
+}
+
 test('a current fan who did not fill is shown the win', async ({ server }) => {
   const fan = await server.createFan({ artistId: await server.createArtist() });
   const { campaign } = await winCampaign(server, fan.artistId);
@@ -50,6 +59,18 @@ test('several rounds won at once are reported as the newest one', async ({ serve
     winCount: 3,
     round: 3,
   });
+});
+
+test('a supporter is shown the round with their ticket before later rounds', async ({ server }) => {
+  const fan = await createFirstRoundSupporter(server);
+  const [ticket] = (await server.getJson('/me/tickets', fan)).items;
+  expect(await getUnseenWin(server, fan)).toEqual({ campaignId: ticket.id, winCount: 1 });
+});
+
+test('the rounds after a seen ticket are reported together', async ({ server }) => {
+  const fan = await createFirstRoundSupporter(server);
+  await markWinSeen(server, fan, (await getUnseenWin(server, fan)).campaignId);
+  expect(await getUnseenWin(server, fan)).toMatchObject({ winCount: 2 });
 });
 
 test('opening an older ticket does not make a newer win unseen', async ({ server }) => {

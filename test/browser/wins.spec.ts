@@ -1,5 +1,5 @@
 import { winCampaign } from '../support/campaigns';
-import { getButton, getVisibleText, submitFill } from './support/actions';
+import { getButton, getVisibleText, openTab, submitFill } from './support/actions';
 import { expect, openAppAs, test } from './support/fixtures';
 
 async function createFanOfNewArtist(server, points = 0) {
@@ -11,6 +11,38 @@ test("a fan watching Home sees another fan's final fill as a win", async ({ page
   await openAppAs(page, fan);
   await getVisibleText(page, 'Live', { exact: true }).waitFor();
   await winCampaign(server, fan.artistId);
+  await expect(getVisibleText(page, 'Round 1 complete')).toBeVisible();
+});
+
+test('a fan who is not on Home sees the win at the next change of tab', async ({ page, server }) => {
+  const fan = await createFanOfNewArtist(server);
+  const unseenResponse = page.waitForResponse(/\/me\/wins\/unseen$/);
+  await openAppAs(page, fan, '/my');
+  await unseenResponse;
+  await winCampaign(server, fan.artistId);
+  await openTab(page, 'Board');
+  await expect(getVisibleText(page, 'Round 1 complete')).toBeVisible();
+});
+
+test("another fan's final fill is celebrated only after the Fill sheet closes", async ({ page, server }) => {
+  const fan = await createFanOfNewArtist(server, 500);
+  await openAppAs(page, fan);
+  await getButton(page, /^Fill · /).click();
+  const sheet = page.getByRole('dialog', { name: 'Fill' });
+  await sheet.getByLabel('Amount').fill('300');
+
+  await winCampaign(server, fan.artistId);
+  await sheet.getByText('Fill round 2').waitFor();
+  await getButton(sheet, 'Fill 300P').click();
+  await getButton(sheet, 'Done').click();
+  await expect(getVisibleText(page, 'Round 1 complete')).toBeVisible();
+});
+
+test('a win waits until the fan leaves a form', async ({ page, server }) => {
+  const { fan } = await winCampaign(server, await server.createArtist());
+  await openAppAs(page, fan, '/edit-profile');
+  await page.getByLabel('Nickname').fill('sky');
+  await getButton(page, 'Save').click();
   await expect(getVisibleText(page, 'Round 1 complete')).toBeVisible();
 });
 
@@ -59,9 +91,9 @@ test('wins of two fandoms are shown one after the other', async ({ page, server 
   await winCampaign(server, artistId);
 
   await openAppAs(page, fan);
-  await expect(page.getByTestId('share-card')).toContainText('ORBIT7');
-  await getButton(page, 'Close').click();
   await expect(page.getByTestId('share-card')).toContainText('Mint Parade');
+  await getButton(page, 'Close').click();
+  await expect(page.getByTestId('share-card')).toContainText('ORBIT7');
 });
 
 test('a kept ticket is shared as an image', async ({ page, server }) => {

@@ -10,7 +10,6 @@ import { useMarkWinSeen } from '@/hooks/ads/useMarkWinSeen';
 import { useCopy } from '@/hooks/app/useCopy';
 import { useShareCard } from '@/hooks/sharing/useShare';
 import { queries } from '@/lib/api/client';
-import { spacing } from '@/theme';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
@@ -90,6 +89,6 @@ export function WinCelebration({ campaign, newWinCount }: { campaign: CampaignDe
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  content: { flexGrow: 1 },
   actions: { marginTop: 'auto' },
 });
