@@ -91,9 +91,19 @@ test('the overview holds the ended ad and the one being booked', async ({ server
   await server.advanceDays(11);
   await winCampaign(server, artistId);
   expect(await server.getJson(`/artists/${artistId}/campaign-overview`)).toMatchObject({
-    latest: { round: 1, status: 'done' },
+    latest: [{ round: 1, status: 'done' }],
     upcoming: [{ round: 2, status: 'pending' }],
   });
+});
+
+test('the overview holds both ads that are on screen together', async ({ server }) => {
+  const { artistId, operator } = await createAnnouncedCampaign(server);
+  await announceCampaign(server, operator, (await winCampaign(server, artistId)).campaign.id);
+  await server.advanceDays(6);
+  expect((await server.getJson(`/artists/${artistId}/campaign-overview`)).latest).toMatchObject([
+    { round: 1, status: 'running' },
+    { round: 2, status: 'running' },
+  ]);
 });
 
 test('the database refuses to delete a campaign', async ({ server }) => {

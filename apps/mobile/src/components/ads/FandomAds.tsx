@@ -12,8 +12,8 @@ import { TextButton } from '../ui/TextButton';
 import { AdCard, AdCardFrame, AdCardPlaceholder } from './AdCard';
 import { EmptyBoard } from './AdDesign';
 
-function LinkedAdCard({ campaign }: { campaign: Campaign }) {
-  return <AdCard campaign={campaign} onPress={() => router.push(`/ad/${campaign.id}`)} />;
+function renderAdCard(campaign: Campaign) {
+  return <AdCard key={campaign.id} campaign={campaign} onPress={() => router.push(`/ad/${campaign.id}`)} />;
 }
 
 function OverviewSections({
@@ -28,7 +28,7 @@ function OverviewSections({
     onPress: () => router.push(`/ads?artistId=${artistId}`),
   };
 
-  if (latest === null && upcoming.length === 0) {
+  if (latest.length === 0 && upcoming.length === 0) {
     return (
       <Section
         title={t('campaigns.homeFirst')}
@@ -45,16 +45,14 @@ function OverviewSections({
   }
   return (
     <>
-      {latest && (
-        <Section title={t('campaigns.homeLatest')} action={listAction}>
-          <LinkedAdCard campaign={latest} />
+      {latest.length > 0 && (
+        <Section title={t('campaigns.homeLatest', { count: latest.length })} action={listAction}>
+          {latest.map(renderAdCard)}
         </Section>
       )}
       {upcoming.length > 0 && (
-        <Section title={t('campaigns.homeUpcoming')} action={latest ? undefined : listAction}>
-          {upcoming.map((campaign) => (
-            <LinkedAdCard key={campaign.id} campaign={campaign} />
-          ))}
+        <Section title={t('campaigns.homeUpcoming')} action={latest.length > 0 ? undefined : listAction}>
+          {upcoming.map(renderAdCard)}
           {hasMoreUpcoming && <TextButton {...listAction} label={t('campaigns.homeMore')} />}
         </Section>
       )}
@@ -62,7 +60,7 @@ function OverviewSections({
   );
 }
 
-/** A fandom's latest ad and the ones on the way or, before its first win, the rule that it can count on. */
+/** A fandom's latest ads and the ones on the way or, before its first win, the rule that it can count on. */
 export function FandomAds({ artistId }: { artistId: string }) {
   const overviewQuery = useQuery({ ...queries.campaigns.getOverview(artistId), ...useFocusSubscription() });
   return (

@@ -68,13 +68,13 @@ export async function listCampaigns(
 
 export async function getCampaignOverview(context: AppContext, artistId: string): Promise<CampaignOverview> {
   const [running, done, scheduled, pending] = await Promise.all([
-    listCampaigns(context, { artistId, status: 'running', limit: 1 }),
+    listCampaigns(context, { artistId, status: 'running', limit: OVERVIEW_LIMIT_PER_STATUS }),
     listCampaigns(context, { artistId, status: 'done', limit: 1 }),
     listCampaigns(context, { artistId, status: 'scheduled', limit: OVERVIEW_LIMIT_PER_STATUS }),
     listCampaigns(context, { artistId, status: 'pending', limit: OVERVIEW_LIMIT_PER_STATUS }),
   ]);
   return {
-    latest: running.items[0] ?? done.items[0] ?? null,
+    latest: running.items.length > 0 ? running.items : done.items,
     upcoming: [...scheduled.items, ...pending.items],
     hasMoreUpcoming: scheduled.nextCursor !== null || pending.nextCursor !== null,
   };

@@ -9,8 +9,8 @@ const ticketSchema = campaignSchema.extend({ ownAmount: z.int() });
 export type Ticket = z.output<typeof ticketSchema>;
 
 const campaignOverviewSchema = z.object({
-  /** The ad that is on screen, or else the one that ended last. */
-  latest: campaignSchema.nullable(),
+  /** The ads that are on screen, or else the one that ended last. */
+  latest: z.array(campaignSchema),
   /** Scheduled ads, then pending ones. */
   upcoming: z.array(campaignSchema),
   hasMoreUpcoming: z.boolean(),
@@ -19,7 +19,7 @@ export type CampaignOverview = z.output<typeof campaignOverviewSchema>;
 
 const unseenWinSchema = z.object({
   campaignId: idSchema,
-  /** The unseen wins of the same fandom, this one included. */
+  /** The unseen wins of the same fandom, up to and including this one. */
   winCount: z.int(),
 });
 export type UnseenWin = z.output<typeof unseenWinSchema>;
@@ -63,7 +63,7 @@ export const campaignEndpoints = defineEndpoints({
   getUnseenWin: {
     method: 'GET',
     path: '/me/wins/unseen',
-    summary: 'Returns the newest win that the caller has not been shown',
+    summary: 'Returns the next win that the caller has not been shown',
     access: 'fan',
     response: z.object({ win: unseenWinSchema.nullable() }),
   },
