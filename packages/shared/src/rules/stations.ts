@@ -23,7 +23,7 @@ export interface Station {
   lines: SubwayLine[];
 }
 
-export const LISTED_STATIONS: Station[] = [
+const LISTED_STATIONS: Station[] = [
   { name: 'Gangnam', koreanName: '강남', lines: ['2', 'shinbundang'] },
   { name: 'Hongik University', koreanName: '홍대입구', lines: ['2', 'airport', 'gyeonguiJungang'] },
   { name: 'Jamsil', koreanName: '잠실', lines: ['2', '8'] },

@@ -12,7 +12,6 @@ import {
 import { artistSummarySchema } from './artists';
 
 const artistTargetSchema = z.object({ artist: artistSummarySchema, target: z.int(), reason: z.string() });
-export type ArtistTarget = z.output<typeof artistTargetSchema>;
 
 const targetListSchema = createPageSchema(artistTargetSchema).extend({
   defaultTarget: z.int(),

@@ -20,7 +20,6 @@ export const targetCopy = {
     ko: '아티스트를 추가하면 다음 라운드부터 다른 목표를 적용할 수 있어요.',
   },
   chooseTitle: { en: 'Choose an artist', ko: '아티스트 선택' },
-  searchHint: { en: 'Try another spelling or an alias.', ko: '다른 표기나 별칭으로 검색해 보세요.' },
   artistTitle: { en: "Artist's target", ko: '아티스트 목표' },
   openRound: { en: 'Round {{round}}, open now', ko: '진행 중인 {{round}}라운드' },
   nextRounds: { en: 'From round {{round}}', ko: '{{round}}라운드부터' },
