@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect } from 'vitest';
 import { uploadImage } from '../support/media';
+import { earnExtraSpin } from '../support/missions';
 import { applyFill, closeDay, getArtistOf, HOUR_MS } from './reference-model';
 
 export const FAN_COUNT = 6;
@@ -35,6 +36,22 @@ async function retryFirstFill(model, server, { fanIndex }) {
   expect(body).toEqual(fill.receipt);
 }
 
+async function reuseKeyWithOtherAmount(model, server, { fanIndex }) {
+  const fan = model.fans[fanIndex];
+  const fill = fan.fills.at(-1);
+  if (!fill || fan.isDeleted) return;
+  const { body } = await server.fillGauge(fan, fill.amount + 1, fill.idempotencyKey);
+  expect(body.code).toBe('idempotencyKeyReused');
+}
+
+async function sendCancelledFill(model, server, { fanIndex, amount }) {
+  const fan = model.fans[fanIndex];
+  if (fan.isDeleted) return;
+  const idempotencyKey = randomUUID();
+  await server.sendRequest('POST', `/gauge/fills/${idempotencyKey}/resolve`, { caller: fan });
+  expect((await server.fillGauge(fan, amount, idempotencyKey)).body.code).toBe('fillCancelled');
+}
+
 function isMissionAvailable(model, fan, kind) {
   const artist = getArtistOf(model, fan);
   if (kind === 'compat') return !artist.isHidden;
@@ -57,6 +74,19 @@ async function claimMission(model, server, { fanIndex, kind }) {
   fan.balance += FIXED_REWARDS[kind] ?? body.earned;
   if (kind === 'attendance') fan.streak += 1;
   if (kind === 'attendance' && fan.streak === 7) fan.balance += 50;
+}
+
+async function spinAfterAd(model, server, { fanIndex }) {
+  const fan = model.fans[fanIndex];
+  if (fan.isDeleted) return;
+  const isGranted = fan.today.extraSpinCount < 2;
+  expect((await earnExtraSpin(server, fan)).status === 200).toBe(isGranted);
+  if (!isGranted) return;
+
+  const { body } = await server.sendRequest('POST', '/missions/roulette/claim', { caller: fan });
+  expect(ROULETTE_PRIZES).toContain(body.earned);
+  fan.today.extraSpinCount += 1;
+  fan.balance += body.earned;
 }
 
 async function changeArtist(model, server, { fanIndex, artistIndex }) {
@@ -140,10 +170,14 @@ export const commandArbitrary = fc.oneof(
   defineCommand(20, sendFill, { fanIndex, amount }),
   defineCommand(6, sendSimultaneousFills, { amount }),
   defineCommand(5, retryFirstFill, { fanIndex }),
+  defineCommand(2, reuseKeyWithOtherAmount, { fanIndex }),
+  defineCommand(2, sendCancelledFill, { fanIndex, amount }),
   defineCommand(20, claimMission, {
     fanIndex,
     kind: fc.constantFrom('roulette', ...Object.keys(FIXED_REWARDS)),
   }),
+  // Two fans only, so that histories reach the daily limit.
+  defineCommand(8, spinAfterAd, { fanIndex: fc.nat(1) }),
   defineCommand(5, changeArtist, { fanIndex, artistIndex }),
   defineCommand(7, advanceDays, { dayCount: fc.constantFrom(1, 1, 1, 1, 2, 7) }),
   defineCommand(4, setTarget, {

@@ -14,7 +14,7 @@ export function createArtistModel(id, target) {
 }
 
 function createFanDay() {
-  return { claims: new Set(), postCount: 0, filledByArtist: {} };
+  return { claims: new Set(), extraSpinCount: 0, postCount: 0, filledByArtist: {} };
 }
 
 export function createFanModel(account, balance) {
@@ -30,7 +30,7 @@ export function createFanModel(account, balance) {
   };
 }
 
-export function addToGauge(model, artist, amount) {
+function addToGauge(model, artist, amount) {
   const { gauge } = artist;
   gauge.filled += amount;
   while (gauge.filled >= gauge.target) {
