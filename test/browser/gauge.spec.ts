@@ -1,4 +1,5 @@
 import { fillAsNewFan } from '../support/gauge';
+import { createDefendingFan } from '../support/missions';
 import { getButton, getVisibleText, submitFill } from './support/actions';
 import { expect, openAppAs, test } from './support/fixtures';
 
@@ -43,6 +44,13 @@ test("a round that another fan completes is celebrated on a supporter's Home", a
   await getLiveBadge(page).waitFor();
   await fillAsNewFan(server, artistId, 300);
   await expect(getVisibleText(page, 'The ad is ours')).toBeVisible();
+});
+
+test("yesterday's result appears below the Fill button", async ({ page, server }) => {
+  await openAppAs(page, await createDefendingFan(server));
+  const resultBox = await getVisibleText(page, "Yesterday's result").boundingBox();
+  const buttonBox = await getButton(page, /^Fill · /).boundingBox();
+  expect(resultBox.y).toBeGreaterThan(buttonBox.y);
 });
 
 test('Home and the Fill sheet share one stream', async ({ page, server }) => {

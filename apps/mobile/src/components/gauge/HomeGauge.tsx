@@ -15,7 +15,6 @@ export function HomeGauge({ artistId }: { artistId: string }) {
   if (artist?.status === 'hidden') return <HiddenArtistNotice artist={artist} />;
   return (
     <>
-      <DailyResultCard artistId={artistId} />
       <LiveGaugeCard key={artistId} artistId={artistId}>
         <Button
           requiresNetwork
@@ -23,6 +22,8 @@ export function HomeGauge({ artistId }: { artistId: string }) {
           onPress={() => openFillSheet()}
         />
       </LiveGaugeCard>
+      {/* It loads after the gauge, so placing it first would move the Fill button during a tap. */}
+      <DailyResultCard artistId={artistId} />
       <FandomTiles artistId={artistId} />
     </>
   );
