@@ -1,12 +1,11 @@
 import type { MissionStatus } from '@cheerline/shared/api/endpoints/missions';
 import type { MissionKind } from '@cheerline/shared/rules/missions';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCopy } from '@/hooks/app/useCopy';
 import { useSpinAllowance } from '@/hooks/missions/useSpinAllowance';
 import { calculateReward } from '@/lib/missions/progress';
-import { AppText } from '../ui/AppText';
 import { Callout } from '../ui/Callout';
 import { RowGroup } from '../ui/Card';
 import { MenuRow } from '../ui/MenuRow';
@@ -19,7 +18,7 @@ import { StartMissionButton } from './StartMissionButton';
 interface OpenMissionRowProps {
   kind: MissionKind;
   status: MissionStatus;
-  description: ReactNode;
+  description: string;
 }
 
 function OpenMissionRow({ kind, status, description }: OpenMissionRowProps) {
@@ -69,38 +68,12 @@ function CompatibilityRow({ status }: { status: MissionStatus }) {
   );
 }
 
-function RouletteRow({ status, allowanceLabel }: { status: MissionStatus; allowanceLabel: string }) {
-  const { t } = useCopy();
-  const [areOddsOpen, setAreOddsOpen] = useState(false);
-  const closeOdds = () => setAreOddsOpen(false);
-  const description = (
-    <>
-      {allowanceLabel} ·{' '}
-      <AppText
-        role="button"
-        variant="caption"
-        color="quiet"
-        style={styles.link}
-        onPress={() => setAreOddsOpen(true)}
-      >
-        {t('missions.odds')}
-      </AppText>
-    </>
-  );
-  return (
-    <>
-      <OpenMissionRow kind="roulette" status={status} description={description} />
-      <Sheet isOpen={areOddsOpen} label={t('missions.oddsTitle')} onClose={closeOdds}>
-        <SheetTitle title={t('missions.oddsTitle')} onClose={closeOdds} />
-        <PrizeOdds />
-      </Sheet>
-    </>
-  );
-}
-
 export function OpenMissions({ status }: { status: MissionStatus }) {
   const { t } = useCopy();
   const spinAllowance = useSpinAllowance(status);
+  const [areOddsOpen, setAreOddsOpen] = useState(false);
+  const closeOdds = () => setAreOddsOpen(false);
+  const oddsAction = { label: t('missions.oddsTitle'), onPress: () => setAreOddsOpen(true) };
   const isFortuneOpen = status.fortune === null;
   const isCompatibilityOpen = status.compat === null;
   const isRouletteOpen = spinAllowance.source !== null;
@@ -108,19 +81,22 @@ export function OpenMissions({ status }: { status: MissionStatus }) {
   if (!status.canEarnPoints) return <Callout message={t('errors.rejoinedToday')} />;
   if (!isFortuneOpen && !isCompatibilityOpen && !isRouletteOpen) return null;
   return (
-    <Section title={t('missions.stillOpen')}>
+    <Section title={t('missions.stillOpen')} action={isRouletteOpen ? oddsAction : undefined}>
       <RowGroup>
         {isFortuneOpen && (
           <OpenMissionRow kind="fortune" status={status} description={t('missions.fortuneHint')} />
         )}
         {isCompatibilityOpen && <CompatibilityRow status={status} />}
-        {isRouletteOpen && <RouletteRow status={status} allowanceLabel={spinAllowance.label} />}
+        {isRouletteOpen && (
+          <OpenMissionRow kind="roulette" status={status} description={spinAllowance.label} />
+        )}
       </RowGroup>
+      <Sheet isOpen={areOddsOpen} label={t('missions.oddsTitle')} onClose={closeOdds}>
+        <SheetTitle title={t('missions.oddsTitle')} onClose={closeOdds} />
+        <PrizeOdds />
+      </Sheet>
     </Section>
   );
 }
 
-const styles = StyleSheet.create({
-  action: { minWidth: 68 },
-  link: { textDecorationLine: 'underline' },
-});
+const styles = StyleSheet.create({ action: { minWidth: 68 } });

@@ -19,7 +19,6 @@ export const rouletteCopy = {
   adSpinsLeft_other: { en: '{{count}} more spins with ads', ko: '광고 보고 {{count}}회 더' },
   noSpinsLeft: { en: 'No spins left today', ko: '오늘 기회를 모두 썼어요' },
   wheelLabel: { en: 'Roulette wheel', ko: '룰렛 판' },
-  odds: { en: 'Odds', ko: '확률' },
   oddsTitle: { en: 'Roulette odds', ko: '룰렛 당첨 확률' },
   oddsNote: {
     en: 'Every spin wins. The slices look equal, but prizes are drawn with these odds.',
