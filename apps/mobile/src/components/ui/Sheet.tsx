@@ -74,6 +74,8 @@ export function Sheet({ isOpen, label, onClose, children }: SheetProps) {
       accessibilityRole="none"
       accessibilityLabel={null}
       topInset={insets.top + spacing.lg}
+      // Focusing an input during the opening animation makes a browser scroll the over-drag padding into view.
+      overDragResistanceFactor={Platform.OS === 'web' ? 0 : undefined}
       android_keyboardInputMode="adjustPan"
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
