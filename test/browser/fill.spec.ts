@@ -1,9 +1,11 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import { fillAsNewFan } from '../support/gauge';
 import { getButton, getVisibleText, submitFill } from './support/actions';
 import { expect, openAppAs, test } from './support/fixtures';
 
 const FILL_URL = '**/gauge/fill';
 const RESOLVE_URL = '**/gauge/fills/*/resolve';
+const FRAME_DURATION_MS = 16;
 
 function getSheet(page) {
   return page.getByRole('dialog', { name: 'Fill' });
@@ -75,6 +77,21 @@ test('the sheet starts empty again after a receipt', async ({ page, server }) =>
   await getButton(page, 'Done').click();
   await expect(getSheet(page)).toBeHidden();
   await expect((await openSheet(page)).getByLabel('Amount')).toHaveValue('');
+});
+
+test('focusing the amount while the sheet opens leaves no gap below it', async ({ page, server }) => {
+  await page.clock.install();
+  await openHome(page, server);
+  await getButton(page, /^Fill · /).waitFor();
+  await page.clock.pauseAt(addMinutes(new Date(), 1));
+  await getButton(page, /^Fill · /).dispatchEvent('click');
+  await page.clock.runFor(FRAME_DURATION_MS);
+  await getSheet(page).getByLabel('Amount').focus();
+  await page.clock.resume();
+
+  await getButton(getSheet(page), 'All').hover();
+  const { y, height } = await getSheet(page).boundingBox();
+  expect(Math.round(y + height)).toBe(page.viewportSize().height);
 });
 
 test('quick amounts add up and stop at the balance', async ({ page, server }) => {
@@ -234,4 +251,15 @@ test('after a restart, a lost request is cancelled instead of sent', async ({ pa
   await expect(getVisibleText(page.getByRole('main'), "Your 300P fill didn't go through")).toBeVisible();
   expect(keys).toHaveLength(1);
   expect(await getBalance(server, fan)).toBe(500);
+});
+
+test('signing out reports the outcome of an unconfirmed fill', async ({ page, server }) => {
+  await openHome(page, server);
+  await submitUnconfirmedFill(page, dropResponse);
+  await page.goto('/my');
+  await getButton(page, 'Sign out').hover();
+
+  await page.unrouteAll();
+  await getButton(page, 'Sign out').click();
+  await expect(page.getByRole('status')).toContainText('Your 300P fill went through');
 });

@@ -34,7 +34,7 @@ test('a spin whose response is lost still shows its prize', async ({ page, serve
 
 test('the mission list shows the odds', async ({ page, server }) => {
   await openAppAs(page, await server.createFan(), '/missions');
-  await getButton(page, 'Odds').click();
+  await getButton(page, 'Roulette odds').click();
   await expect(page.getByRole('dialog', { name: 'Roulette odds' }).getByText(/^\d+%$/)).toHaveText([
     '40%',
     '30%',
@@ -43,6 +43,11 @@ test('the mission list shows the odds', async ({ page, server }) => {
     '4%',
     '1%',
   ]);
+});
+
+test('the odds link is a 44-point target', async ({ page, server }) => {
+  await openAppAs(page, await server.createFan(), '/missions');
+  expect((await getButton(page, 'Roulette odds').boundingBox()).height).toBeGreaterThanOrEqual(44);
 });
 
 for (const [adButton, expectedMessage] of [
@@ -82,6 +87,23 @@ test('a receipt whose response is lost gives one spin without another ad', async
   await getButton(page, 'Spin').click();
   await getVisibleText(page, 'Spin 2').waitFor();
   expect(await server.getJson('/missions', fan)).toMatchObject({ extraSpins: 1, spinsUsed: 2 });
+});
+
+test('signing out redeems a stored receipt first', async ({ page, server }) => {
+  const fan = await openRouletteAfterFreeSpin(page, server);
+  await page.route('**/roulette/extra', (route) => route.abort());
+  await startRewardedAd(page);
+  await getButton(page, 'Watch to the end').click();
+  await getVisibleText(page, 'your extra spin is saved').waitFor();
+  await page.goto('/my');
+  await getButton(page, 'Sign out').waitFor();
+
+  await page.unrouteAll();
+  await getButton(page, 'Sign out').click();
+  await page.getByLabel('E-mail').waitFor();
+  expect(
+    await server.db.selectFrom('missionLogs').select('extraSpins').where('userId', '=', fan.id).execute(),
+  ).toEqual([{ extraSpins: 1 }]);
 });
 
 test('no ad is offered when the server cannot verify receipts', async ({ page, server }) => {
