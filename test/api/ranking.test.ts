@@ -64,6 +64,15 @@ test.for([0, 1])(
   },
 );
 
+test.for([0, 1])('an offset skips rows of the full list, %d days later', async (dayCount, { server }) => {
+  await fillAmounts(server, await createFandoms(server, 4), [400, 300, 200, 100]);
+  await server.advanceDays(dayCount);
+  expect(await server.getJson(`/ranking?dayKey=${START_DAY}&offset=1&limit=2`)).toMatchObject({
+    fandomCount: 4,
+    items: [{ rank: 2 }, { rank: 3 }],
+  });
+});
+
 test('each of many concurrent fans sees their own fill right after its receipt', async ({ server }) => {
   async function fillAndReadRepeatedly(fan) {
     for (let expectedPoints = 1; expectedPoints <= 10; expectedPoints++) {
@@ -80,6 +89,28 @@ test("another process's write appears in the next response", async ({ server }) 
   await server.getJson('/ranking');
   await server.db.updateTable('dailyFandoms').set({ points: 150 }).execute();
   expect((await server.getJson('/ranking')).items[0].points).toBe(150);
+});
+
+test('a write appears when it commits after a newer transaction was read', async ({ server }) => {
+  const fans = await createFandoms(server, 2);
+  await fillAmounts(server, fans, [100, 100]);
+  await server.db.transaction().execute(async (trx) => {
+    await trx
+      .updateTable('dailyFandoms')
+      .set({ points: 500 })
+      .where('artistId', '=', fans[0].artistId)
+      .execute();
+    await server.fillGauge(fans[1], 100);
+    await server.getJson('/ranking');
+  });
+  expect((await server.getJson('/ranking')).items).toMatchObject([{ points: 500 }, { points: 200 }]);
+});
+
+test("an artist's new name appears in the next response", async ({ server }) => {
+  await fillAmounts(server, await createFandoms(server, 1), [100]);
+  await server.getJson('/ranking');
+  await server.db.updateTable('artists').set({ name: 'ORBIT8' }).execute();
+  expect((await server.getJson('/ranking')).items[0].name).toBe('ORBIT8');
 });
 
 test('between midnight and the close, the day is being counted', async ({ server }) => {
@@ -106,6 +137,15 @@ test("while yesterday is being counted, today compares with yesterday's provisio
   });
 });
 
+test("yesterday's provisional rank follows a change during the count", async ({ server }) => {
+  const fans = await createFandoms(server, 2);
+  await fillAmounts(server, fans, [200, 100]);
+  server.clock.setTime(FIRST_MIDNIGHT);
+  await server.getJson('/ranking');
+  await setArtistStatus(server, fans[0].artistId, 'hidden');
+  expect((await server.getJson(`/ranking/artists/${fans[1].artistId}`)).previousRank).toBe(1);
+});
+
 test('a closed day shows who got the bonus', async ({ server }) => {
   await fillAndCloseDays(server, await createFandoms(server, 2), [200, 100], [100, 200]);
   expect(await server.getJson(`/ranking?dayKey=${SECOND_DAY}`)).toMatchObject({
@@ -125,12 +165,17 @@ test('a future day is empty and not final', async ({ server }) => {
   });
 });
 
-test.for(['dayKey=2030-02-30', 'dayKey=0000-01-01', 'dayKey=yesterday', 'cursor=abc', 'limit=101'])(
-  'the query %s is refused',
-  async (query, { server }) => {
-    expect((await server.sendRequest('GET', `/ranking?${query}`)).status).toBe(400);
-  },
-);
+test.for([
+  'dayKey=2030-02-30',
+  'dayKey=0000-01-01',
+  'dayKey=yesterday',
+  'cursor=abc',
+  'limit=101',
+  'offset=-1',
+  'offset=1e30',
+])('the query %s is refused', async (query, { server }) => {
+  expect((await server.sendRequest('GET', `/ranking?${query}`)).status).toBe(400);
+});
 
 test('the preview reports when a fill makes the fandom eligible', async ({ server }) => {
   const fans = await createFandoms(server, 2);

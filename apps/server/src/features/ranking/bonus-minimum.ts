@@ -10,7 +10,7 @@ import { recordOperatorAction } from '../operator-log/record';
 import { getOpenDay } from './open-day';
 
 /** Returns null for a minimum that requires nothing. */
-function normalizeMinimum(minimum: BonusMinimum | undefined): BonusMinimum | null {
+export function normalizeMinimum(minimum: BonusMinimum | undefined): BonusMinimum | null {
   return minimum && (minimum.fanCount > 0 || minimum.points > 0) ? minimum : null;
 }
 
@@ -22,16 +22,6 @@ export async function getBonusMinimum(db: Database, dayKey: DayKey): Promise<Bon
     .where('effectiveDay', '<=', dayKey)
     .orderBy('effectiveDay', 'desc')
     .limit(1)
-    .executeTakeFirst();
-  return normalizeMinimum(minimum);
-}
-
-/** Returns the minimum that the close of `dayKey` applied. */
-export async function getClosedDayMinimum(db: Database, dayKey: DayKey): Promise<BonusMinimum | null> {
-  const minimum = await db
-    .selectFrom('closedDays')
-    .select(['minimumFanCount as fanCount', 'minimumPoints as points'])
-    .where('dayKey', '=', dayKey)
     .executeTakeFirst();
   return normalizeMinimum(minimum);
 }
@@ -52,7 +42,8 @@ export function setBonusMinimum(
   { reason, ...values }: BonusMinimum & { reason: string },
 ): Promise<DayKey> {
   return db.transaction().execute(async (trx) => {
-    await lockSubject(trx, 'rankBonusMinimum');
+    // The close's lock, so that a day's minimum cannot change once the day before it is closed.
+    await lockSubject(trx, 'dailyClose');
     const now = clock.now();
     const effectiveDay = addDays(await getOpenDay(trx, now), 1);
     const minimum = normalizeMinimum(values);

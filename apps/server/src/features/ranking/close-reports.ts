@@ -7,12 +7,25 @@ import { sql } from 'kysely';
 import type { AppContext } from '../../context';
 import type { Database } from '../../db/database';
 import { decodeCursor, toPage } from '../../db/pagination';
-import { getBonusMinimum } from './bonus-minimum';
+import { getBonusMinimum, normalizeMinimum } from './bonus-minimum';
 import { findDueDay, getUnclosedDays } from './open-day';
 import { addBonusPoints, getTotalBonusCost } from './rank-bonuses';
 
 function isCloseLate(dayKey: DayKey, closeTime: Date): boolean {
   return differenceInMinutes(closeTime, getDayEnd(dayKey)) >= LATE_CLOSE_THRESHOLD_MINUTES;
+}
+
+/** Returns how many fandoms the close of `dayKey` ranked, and the minimum that it applied. */
+export async function getClosedDay(db: Database, dayKey: DayKey) {
+  const day = await db
+    .selectFrom('closedDays')
+    .select(['fandomCount', 'minimumFanCount', 'minimumPoints'])
+    .where('dayKey', '=', dayKey)
+    .executeTakeFirst();
+  return {
+    fandomCount: day?.fandomCount ?? 0,
+    minimum: normalizeMinimum(day && { fanCount: day.minimumFanCount, points: day.minimumPoints }),
+  };
 }
 
 export async function listClosedDays(db: Database, { cursor, limit }: PageQuery): Promise<Page<ClosedDay>> {

@@ -5,7 +5,7 @@ import type { AppContext } from '../../context';
 import type { Database } from '../../db/database';
 import { createNotFoundError } from '../../db/not-found';
 import { getArtist } from '../artists/artists';
-import { getClosedDayMinimum } from './bonus-minimum';
+import { getClosedDay } from './close-reports';
 import { getUnclosedDays } from './open-day';
 import { getTotalBonusCost } from './rank-bonuses';
 
@@ -50,7 +50,7 @@ export async function getDailyResult(
 
   const day =
     (await selectFandomDays(db, artistId).where('dayKey', '=', dayKey).executeTakeFirst()) ?? EMPTY_DAY;
-  const minimum = await getClosedDayMinimum(db, dayKey);
+  const { minimum } = await getClosedDay(db, dayKey);
   // The close ranks every fandom that has points, except a hidden one.
   const wasHidden = day.points > 0 && day.rank === null;
   const status = wasHidden ? 'hidden' : decideBonusStatus(day, minimum);

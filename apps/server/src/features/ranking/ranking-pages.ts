@@ -6,8 +6,8 @@ import { z } from 'zod';
 import type { AppContext } from '../../context';
 import type { Database } from '../../db/database';
 import { decodeCursor, toPage } from '../../db/pagination';
-import { getClosedDayMinimum } from './bonus-minimum';
-import { loadDaySnapshot, toFandomDay, type DaySnapshot, type FandomTotals } from './day-snapshot';
+import { getClosedDay } from './close-reports';
+import { toFandomDay, type DaySnapshot, type FandomTotals } from './day-snapshot';
 import { getLiveRanking } from './live-ranking';
 import { getUnclosedDays } from './open-day';
 
@@ -22,7 +22,7 @@ function toEntryPage(entries: RankingEntry[], limit: number): Page<RankingEntry>
 
 function readSnapshotPage(
   snapshot: DaySnapshot,
-  { cursor, limit, pinnedArtistId }: RankingQuery,
+  { cursor, offset, limit, pinnedArtistId }: RankingQuery,
 ): PageContent {
   const { fandoms, minimum } = snapshot;
   function toEntry(fandom: FandomTotals): RankingEntry {
@@ -30,12 +30,14 @@ function readSnapshotPage(
   }
 
   const lastKey = decodeCursor(cursor, cursorSchema);
-  const startIndex = lastKey
+  const cursorIndex = lastKey
     ? countLeadingItems(fandoms, (fandom) => compareFandoms(fandom, lastKey) <= 0)
     : 0;
+  const startIndex = cursorIndex + offset;
   const pinnedFandom = pinnedArtistId && fandoms.find((fandom) => fandom.artistId === pinnedArtistId);
   return {
     ...toEntryPage(fandoms.slice(startIndex, startIndex + limit + 1).map(toEntry), limit),
+    fandomCount: fandoms.length,
     pinnedEntry: pinnedFandom ? toEntry(pinnedFandom) : null,
     minimum,
   };
@@ -44,7 +46,7 @@ function readSnapshotPage(
 async function readClosedPage(
   db: Database,
   dayKey: DayKey,
-  { cursor, limit, pinnedArtistId }: RankingQuery,
+  { cursor, offset, limit, pinnedArtistId }: RankingQuery,
 ): Promise<PageContent> {
   const entries = db
     .selectFrom('dailyFandoms')
@@ -72,6 +74,7 @@ async function readClosedPage(
   const rows = await remainingEntries
     .orderBy('rank')
     .orderBy('artistId')
+    .offset(offset)
     .limit(limit + 1)
     .execute();
   const pinnedEntry =
@@ -79,25 +82,21 @@ async function readClosedPage(
   return {
     ...toEntryPage(rows, limit),
     pinnedEntry: pinnedEntry || null,
-    minimum: await getClosedDayMinimum(db, dayKey),
+    ...(await getClosedDay(db, dayKey)),
   };
 }
 
-export async function getRankingPage(context: AppContext, query: RankingQuery): Promise<RankingPage> {
-  const { db, clock } = context;
+export async function getRankingPage({ db, clock }: AppContext, query: RankingQuery): Promise<RankingPage> {
   const { firstUnclosedDay, openDay } = await getUnclosedDays(db, clock.now());
   const dayKey = query.dayKey ?? openDay;
 
   if (dayKey < firstUnclosedDay) {
     return { dayKey, final: true, phase: 'closed', ...(await readClosedPage(db, dayKey, query)) };
   }
-  if (dayKey < openDay) {
-    const snapshot = await loadDaySnapshot(db, dayKey);
-    return { dayKey, final: false, phase: 'counting', ...readSnapshotPage(snapshot, query) };
-  }
-  if (dayKey === openDay) {
-    const snapshot = await getLiveRanking(context, dayKey);
-    return { dayKey, final: false, phase: 'open', ...readSnapshotPage(snapshot, query) };
+  if (dayKey <= openDay) {
+    const snapshot = await getLiveRanking(db, dayKey, firstUnclosedDay);
+    const phase = dayKey === openDay ? 'open' : 'counting';
+    return { dayKey, final: false, phase, ...readSnapshotPage(snapshot, query) };
   }
   return {
     dayKey,
@@ -105,6 +104,7 @@ export async function getRankingPage(context: AppContext, query: RankingQuery): 
     phase: 'upcoming',
     items: [],
     nextCursor: null,
+    fandomCount: 0,
     pinnedEntry: null,
     minimum: null,
   };

@@ -12,10 +12,10 @@ function getFandomDay(snapshot: DaySnapshot, artistId: string): FandomDay {
   return toFandomDay(snapshot, totals ?? { artistId, points: 0, fanCount: 0 });
 }
 
-export async function getStanding(context: AppContext, artistId: string): Promise<Standing> {
-  const artist = await getArtist(context.db, artistId);
-  const { firstUnclosedDay, openDay } = await getUnclosedDays(context.db, context.clock.now());
-  const snapshot = await getLiveRanking(context, openDay);
+export async function getStanding({ db, clock }: AppContext, artistId: string): Promise<Standing> {
+  const artist = await getArtist(db, artistId);
+  const { firstUnclosedDay, openDay } = await getUnclosedDays(db, clock.now());
+  const snapshot = await getLiveRanking(db, openDay, firstUnclosedDay);
   return {
     ...projectBonus(snapshot, getFandomDay(snapshot, artistId)),
     dayKey: openDay,
@@ -26,15 +26,14 @@ export async function getStanding(context: AppContext, artistId: string): Promis
 }
 
 export async function previewRank(
-  context: AppContext,
+  { db, clock }: AppContext,
   { userId, artistId, amount }: { userId: string; artistId: string; amount: number },
 ): Promise<RankPreview> {
-  const { db, clock } = context;
   const artist = await getArtist(db, artistId);
   if (artist.status === 'hidden') throw new ApiError(409, 'artistHidden');
 
-  const { openDay } = await getUnclosedDays(db, clock.now());
-  const snapshot = await getLiveRanking(context, openDay);
+  const { firstUnclosedDay, openDay } = await getUnclosedDays(db, clock.now());
+  const snapshot = await getLiveRanking(db, openDay, firstUnclosedDay);
   const earlierFill = await db
     .selectFrom('dailyFanFills')
     .select('amount')

@@ -60,6 +60,8 @@ const rankingPageSchema = createPageSchema(rankingEntrySchema).extend({
   /** A day is `counting` between its midnight and its close. */
   phase: z.enum(['upcoming', 'open', 'counting', 'closed']),
   minimum: bonusMinimumSchema.nullable(),
+  /** The number of rows on all pages. */
+  fandomCount: z.int(),
   /** The row of the requested `pinnedArtistId`, on whichever page it is. */
   pinnedEntry: rankingEntrySchema.nullable(),
 });
@@ -71,6 +73,8 @@ const rankingQuerySchema = pageQuerySchema.extend({
     .transform((input) => input || undefined)
     .pipe(dateInputSchema.optional())
     .optional(),
+  /** Rows to skip, so that a client can refresh any part of the list in one request. */
+  offset: z.coerce.number<number>().int().min(0).default(0),
   pinnedArtistId: idSchema.optional(),
 });
 export type RankingQuery = z.output<typeof rankingQuerySchema>;
