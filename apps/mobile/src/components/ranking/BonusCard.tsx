@@ -13,7 +13,7 @@ import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
-import { describeProjection, suggestFill } from './bonus-text';
+import { describeProjection, formatNoGoalHeadline, suggestFill } from './bonus-text';
 import { RankSparkline } from './RankChart';
 
 const SPARKLINE_CLOSED_DAY_COUNT = 6;
@@ -26,16 +26,16 @@ const STATUS_TONES: Record<BonusStatus, ToneName> = {
   wasFirst: 'accentOnTint',
 };
 
-function BonusHeadline({ standing: { goal, status, rank, previousRank } }: { standing: Standing }) {
-  const { t, format } = useCopy();
+function BonusHeadline({ standing }: { standing: Standing }) {
+  const translator = useCopy();
+  const { t, format } = translator;
+  const { goal, rank, previousRank } = standing;
   return (
     <Column gap="none" isFlexible>
       {goal ? (
         <AppText variant="hero">+{format.points(RANK_BONUS_POINTS)}</AppText>
       ) : (
-        <AppText variant="heading">
-          {t(status === 'wasFirst' ? 'ranking.headlineDefend' : 'ranking.headlineTomorrow')}
-        </AppText>
+        <AppText variant="heading">{formatNoGoalHeadline(translator, standing)}</AppText>
       )}
       <AppText>
         {previousRank === null
@@ -62,7 +62,7 @@ export function BonusCard({ artistId, standing }: { artistId: string; standing: 
   const translator = useCopy();
   const { t } = translator;
   const closedDays = useRankHistoryQuery(artistId).data?.days.slice(-SPARKLINE_CLOSED_DAY_COUNT) ?? [];
-  const { status, rank, goal, minimum } = standing;
+  const { status, rank, minimum } = standing;
 
   return (
     <Card variant="hero" gap="sm">
@@ -77,7 +77,7 @@ export function BonusCard({ artistId, standing }: { artistId: string; standing: 
         <RankSparkline days={[...closedDays, { rank, rankBonusGiven: false }]} />
       </Row>
       <AppText color="quiet">{describeProjection(translator, standing)}</AppText>
-      {goal && minimum && (
+      {minimum && status !== 'wasFirst' && (
         <AppText variant="caption" color="quiet">
           {t('ranking.todayMinimum', { minimum: describeBonusMinimum(translator, minimum) })}
         </AppText>

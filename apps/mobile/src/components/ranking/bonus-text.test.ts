@@ -29,6 +29,7 @@ const STATES = [
     '2 more fans to the bonus',
   ],
   [{ points: 600, previousRank: null }, 'needs a rank on both days', 'Bonus chance tomorrow'],
+  [{ points: 1000, previousRank: null }, "tomorrow's defence mission", 'In the lead today'],
   [{ points: 0, previousRank: null }, 'Any fill gives us a rank', 'No points yet today'],
   [{ points: 0, previousRank: 1 }, 'there is no bonus today', 'First yesterday: defend it'],
 ];
@@ -61,4 +62,9 @@ test('an eligible fandom is offered the next rank', () => {
 test('the suggestion promises no bonus while fans are missing', () => {
   const projection = createProjection({ points: 100, previousRank: 2, minimum: FAN_MINIMUM });
   expect(suggestFill(translator, projection, 800).label).toBe('Fill 800P');
+});
+
+test('no amount is suggested while only fans are missing', () => {
+  const projection = createProjection({ points: 600, previousRank: 3, minimum: FAN_MINIMUM });
+  expect(suggestFill(translator, projection, 100).amount).toBeNull();
 });

@@ -9,8 +9,17 @@ export interface FillSuggestion {
 }
 
 /** Returns why no rank can earn the bonus today. For a projection whose `goal` is null. */
-function getNoGoalReason({ status }: BonusProjection) {
+function getNoGoalReason({ status, rank }: BonusProjection) {
+  // First place cannot be beaten, so it has no chance tomorrow either.
+  if (status === 'new' && rank === 1) return 'newFirst';
   return status === 'wasFirst' || status === 'new' ? status : 'noPoints';
+}
+
+/** The headline of the bonus card for a projection whose `goal` is null. */
+export function formatNoGoalHeadline({ t }: Translator, projection: BonusProjection): string {
+  const reason = getNoGoalReason(projection);
+  if (reason === 'wasFirst') return t('ranking.headlineDefend');
+  return t(reason === 'newFirst' ? 'ranking.headlineLeading' : 'ranking.headlineTomorrow');
 }
 
 /** The explanation on the bonus card. */
@@ -35,7 +44,10 @@ export function summarizeProjection({ t }: Translator, projection: BonusProjecti
   return t('ranking.shortFansNeeded', { count: goal.fansNeeded });
 }
 
-function suggestUnlimitedFill({ t }: Translator, { goal, nextRank }: BonusProjection): FillSuggestion {
+function suggestUnlimitedFill(
+  { t }: Translator,
+  { goal, nextRank, status }: BonusProjection,
+): FillSuggestion {
   if (goal && goal.pointsNeeded > 0) {
     const amount = goal.pointsNeeded;
     // Points alone may not be enough while fans are missing.
@@ -44,7 +56,8 @@ function suggestUnlimitedFill({ t }: Translator, { goal, nextRank }: BonusProjec
       label: t(goal.fansNeeded > 0 ? 'ranking.fillAmount' : 'ranking.fillForBonus', { amount }),
     };
   }
-  if (!nextRank) return { amount: null, label: t('ranking.fillGauge') };
+  // While only fans are missing, a fill of any size helps and a better rank does not.
+  if (!nextRank || status === 'belowMinimum') return { amount: null, label: t('ranking.fillGauge') };
   const amount = nextRank.pointsNeeded;
   return { amount, label: t('ranking.fillForRank', { amount, rank: nextRank.rank }) };
 }

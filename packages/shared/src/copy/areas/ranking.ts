@@ -56,6 +56,7 @@ const bonusCopy = {
   'status.noPoints': { en: 'No points yet', ko: '아직 0P' },
   'status.wasFirst': { en: 'First yesterday', ko: '어제 1위' },
   headlineTomorrow: { en: 'Our chance is tomorrow', ko: '내일부터 도전해요' },
+  headlineLeading: { en: 'We are in the lead', ko: '지금 선두예요' },
   headlineDefend: { en: 'Defend first place', ko: '1위를 지켜요' },
   rankYesterday: { en: '{{rank, rank}} yesterday,', ko: '어제 {{rank, rank}},' },
   noRankYesterday: { en: 'No rank yesterday,', ko: '어제 순위 없음,' },
@@ -80,6 +81,10 @@ const bonusCopy = {
   'noGoal.new': {
     en: "The bonus needs a rank on both days. Beat today's rank tomorrow to get {{bonus, points}}.",
     ko: '보너스는 이틀 모두 순위가 있어야 받아요. 내일 오늘보다 순위를 올리면 {{bonus, points}} 받아요.',
+  },
+  'noGoal.newFirst': {
+    en: "The bonus needs a rank on both days. Finish 1st to open tomorrow's defence mission.",
+    ko: '보너스는 이틀 모두 순위가 있어야 받아요. 1위로 마감하면 내일 1위 지키기 미션이 열려요.',
   },
   'noGoal.noPoints': {
     en: 'Any fill gives us a rank today. Beat it tomorrow to get {{bonus, points}}.',
@@ -117,6 +122,7 @@ const summaryCopy = {
     ko: '보너스까지 팬 {{count, number}}명',
   },
   'short.new': { en: 'Bonus chance tomorrow', ko: '보너스는 내일부터' },
+  'short.newFirst': { en: 'In the lead today', ko: '오늘 선두예요' },
   'short.noPoints': { en: 'No points yet today', ko: '오늘은 아직 0P' },
   'short.wasFirst': { en: 'First yesterday: defend it', ko: '어제 1위, 오늘도 지켜요' },
   newFansToday: { en: 'New fans today', ko: '오늘 새 팬' },
