@@ -11,7 +11,7 @@ async function createTrailingFan(server, balance) {
   return server.createFan({ artistId: fans[1].artistId, points: balance });
 }
 
-/** Returns the fans of two fandoms that swapped places yesterday. */
+/** Returns the fans of two fandoms that swapped ranks yesterday. */
 async function createSwappedFandoms(server) {
   const [fallenFan, risenFan] = await createFandoms(server, 2);
   await fillAndCloseDays(server, [fallenFan, risenFan], [200, 100], [100, 200]);
@@ -22,6 +22,23 @@ async function createSwappedFandoms(server) {
 async function blockCloses({ db }) {
   await sql`alter table closed_days add constraint injected_failure check (false) not valid`.execute(db);
   return () => sql`alter table closed_days drop constraint injected_failure`.execute(db);
+}
+
+/** Returns the fans of `count` fandoms in today's rank order. The last fandom has 1,000P. */
+async function createRankedFandoms(server, count) {
+  const fans = await createFandoms(server, count);
+  await Promise.all(fans.map((fan, index) => server.fillGauge(fan, 1000 * (count - index))));
+  return fans;
+}
+
+async function scrollToOwnRow(page) {
+  const pinnedRow = page.getByTestId('pinned-row');
+  await pinnedRow.waitFor();
+  await getButton(page, 'ORBIT7').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    expect(await pinnedRow.count()).toBe(0);
+  }).toPass();
 }
 
 function getFillSheet(page) {
@@ -93,22 +110,27 @@ test("the close is shown in the fan's local time", async ({ openDevice, server }
 });
 
 test("the fan's own row is pinned until the list reaches it", async ({ page, server }) => {
-  const fans = await createFandoms(server, 35);
-  await fillAmounts(
-    server,
-    fans,
-    fans.map((_fan, index) => 100 - index),
-  );
+  const fans = await createRankedFandoms(server, 35);
   await openAppAs(page, fans.at(-1), '/ranking');
-  const pinnedRow = page.getByTestId('pinned-row');
-  await expect(pinnedRow).toContainText('Group 35');
+  await expect(page.getByTestId('pinned-row')).toContainText('Group 35');
 
-  await getButton(page, 'ORBIT7').hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 1000);
-    expect(await pinnedRow.count()).toBe(0);
-  }).toPass();
+  await scrollToOwnRow(page);
   await expect(getButton(page, 'Group 35')).toBeInViewport();
+});
+
+test('a list scrolled far down polls only the rows near the screen', async ({ page, server }) => {
+  const fans = await createRankedFandoms(server, 100);
+  await openAppAs(page, fans.at(-1), '/ranking');
+  await scrollToOwnRow(page);
+
+  const requestedOffsets = [];
+  page.on('request', (request) => {
+    const { pathname, searchParams } = new URL(request.url());
+    if (pathname === '/ranking') requestedOffsets.push(Number(searchParams.get('offset')));
+  });
+  await server.fillGauge(fans.at(-1), 7);
+  await expect(getButton(page, 'Group 100')).toContainText('1,007');
+  expect(requestedOffsets).not.toContain(0);
 });
 
 test("a row opens that artist's gauge", async ({ page, server }) => {

@@ -1,19 +1,29 @@
-import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
+import { queryOptions } from '@tanstack/react-query';
 import type { ApiClient } from '../api/client';
 import { addDays, type DayKey } from '../rules/calendar';
 import { createPagedQueryOptions } from './paged-query';
 
+export const RANKING_WINDOW_SIZE = 80;
 const POLL_INTERVAL_MS = 3_000;
 const OPERATOR_POLL_INTERVAL_MS = 15_000;
 
 export function createRankingQueries(api: ApiClient) {
   return {
-    listDay: (dayKey: DayKey, pinnedArtistId: string | null) =>
-      infiniteQueryOptions({
-        ...createPagedQueryOptions(['ranking', 'day', dayKey, pinnedArtistId], (cursor) =>
-          api.getRanking({ query: { dayKey, pinnedArtistId: pinnedArtistId ?? undefined, cursor } }),
-        ),
-        refetchInterval: ({ state }) => (state.data?.pages[0]?.final ? false : POLL_INTERVAL_MS),
+    /** Loads the rows from `offset` on, so that a poll is one request however far the list is scrolled. */
+    getWindow: (dayKey: DayKey, pinnedArtistId: string | undefined, offset: number) =>
+      queryOptions({
+        queryKey: ['ranking', 'window', dayKey, pinnedArtistId, offset],
+        queryFn: async () => ({
+          ...(await api.getRanking({
+            query: { dayKey, pinnedArtistId, offset, limit: RANKING_WINDOW_SIZE },
+          })),
+          offset,
+        }),
+        // Keeps the list's length and scroll position while the next window loads.
+        placeholderData: (previous) => (previous?.dayKey === dayKey ? previous : undefined),
+        refetchInterval: ({ state }) => (state.data?.final ? false : POLL_INTERVAL_MS),
+        // Only the first window is kept for offline reading.
+        ...(offset > 0 && { gcTime: 0 }),
       }),
     /** `today` is in the key so that a cached standing is never shown for a later day. */
     getStanding: (artistId: string, today: DayKey) =>

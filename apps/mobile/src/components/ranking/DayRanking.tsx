@@ -23,8 +23,7 @@ export function DayRanking({
 }) {
   const { t, format } = useCopy();
   const today = useDayKey();
-  const rankingQuery = useDayRankingQuery(dayKey);
-  const day = rankingQuery.data?.pages[0];
+  const phase = useDayRankingQuery(dayKey).data?.phase;
 
   return (
     <>
@@ -39,7 +38,7 @@ export function DayRanking({
             {format.date(dayKey)}
           </AppText>
           <AppText variant="caption" color="quiet">
-            {day ? t(`ranking.phase.${day.phase}`) : '–'}
+            {phase ? t(`ranking.phase.${phase}`) : '–'}
           </AppText>
         </Column>
         <View style={styles.buttonSlot}>
@@ -54,8 +53,8 @@ export function DayRanking({
       </Row>
       <RankingList
         key={dayKey}
-        query={rankingQuery}
-        header={day && <DaySummary day={day} />}
+        dayKey={dayKey}
+        renderHeader={(day) => day && <DaySummary day={day} />}
         footer={<IndependenceNote />}
       />
     </>

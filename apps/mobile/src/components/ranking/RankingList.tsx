@@ -1,21 +1,22 @@
 import type { RankingPage } from '@cheerline/shared/api/endpoints/ranking';
-import { describeBonusMinimum } from '@cheerline/shared/copy/bonus-minimum';
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { DayKey } from '@cheerline/shared/rules/calendar';
 import Trophy from 'lucide-react-native/icons/trophy';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useCopy } from '@/hooks/app/useCopy';
 import { useOptionalProfile } from '@/hooks/auth/useProfile';
-import { useRowVisibility } from '@/hooks/ranking/useRowVisibility';
+import { useDayRankingQuery } from '@/hooks/ranking/useRankingQueries';
+import { useVisibleRows } from '@/hooks/ranking/useVisibleRows';
 import { AppText } from '../ui/AppText';
-import { Callout } from '../ui/Callout';
-import { PagedList } from '../ui/PagedList';
+import { QueryList } from '../ui/QueryList';
 import { StateMessage } from '../ui/StateMessage';
 import { PinnedRow } from './PinnedRow';
-import { RankingRow } from './RankingRow';
+import { getWindowOffset, listSlots } from './ranking-window';
+import { RankingRow, RankingRowPlaceholder } from './RankingRow';
 
 interface RankingListProps {
-  query: UseInfiniteQueryResult<InfiniteData<RankingPage>>;
-  header: ReactNode;
+  dayKey: DayKey;
+  /** `day` is undefined until the list has loaded. */
+  renderHeader: (day: RankingPage | undefined) => ReactNode;
   footer?: ReactNode;
 }
 
@@ -27,33 +28,36 @@ function EmptyRanking({ phase }: Pick<RankingPage, 'phase'>) {
   );
 }
 
-/** One day's ranking. The viewer's own row is pinned below the list whenever it is out of view. */
-export function RankingList({ query, header, footer }: RankingListProps) {
-  const translator = useCopy();
-  const { t } = translator;
+/** One day's ranking, to be keyed by `dayKey`. The viewer's own row is pinned below it while out of view. */
+export function RankingList({ dayKey, renderHeader, footer }: RankingListProps) {
+  const { t } = useCopy();
   const ownArtistId = useOptionalProfile()?.artistId ?? null;
+  const visibleRows = useVisibleRows();
+  const query = useDayRankingQuery(dayKey, getWindowOffset(visibleRows.firstIndex));
 
-  const day = query.data?.pages[0];
-  const entries = query.data?.pages.flatMap((page) => page.items) ?? [];
-  const ownIndex = entries.findIndex((entry) => entry.artistId === ownArtistId);
-  const ownRow = useRowVisibility(ownIndex);
+  const day = query.data;
+  const slots = useMemo(() => (day ? listSlots(day) : []), [day]);
+  const ownSlot = slots.find(({ entry }) => entry?.artistId === ownArtistId);
+  const isOwnRowVisible = ownSlot !== undefined && visibleRows.isVisible(ownSlot.index);
 
   return (
     <>
-      <PagedList
+      <QueryList
+        {...visibleRows.listProps}
         query={query}
-        header={header}
-        getKey={(entry) => entry.artistId}
-        renderItem={(entry) => <RankingRow entry={entry} isOwn={entry.artistId === ownArtistId} />}
-        {...ownRow.listProps}
+        items={slots}
+        header={renderHeader(day)}
+        getKey={({ index }) => String(index)}
+        renderItem={({ entry }) =>
+          entry ? (
+            <RankingRow entry={entry} isOwn={entry.artistId === ownArtistId} />
+          ) : (
+            <RankingRowPlaceholder />
+          )
+        }
         emptyState={day && <EmptyRanking phase={day.phase} />}
         footer={
           <>
-            {day?.final && day.minimum && (
-              <Callout
-                message={t('ranking.dayMinimum', { minimum: describeBonusMinimum(translator, day.minimum) })}
-              />
-            )}
             <AppText variant="caption" color="quiet" align="center">
               {t('common.everyGaugeWins')}
             </AppText>
@@ -61,7 +65,7 @@ export function RankingList({ query, header, footer }: RankingListProps) {
           </>
         }
       />
-      {day && ownArtistId !== null && entries.length > 0 && !ownRow.isVisible && (
+      {day && ownArtistId !== null && slots.length > 0 && !isOwnRowVisible && (
         <PinnedRow entry={day.pinnedEntry} />
       )}
     </>

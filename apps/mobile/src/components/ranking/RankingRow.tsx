@@ -7,16 +7,26 @@ import { colors, spacing } from '@/theme';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Column, Row } from '../ui/Layout';
+import { PlaceholderBlock } from '../ui/Placeholders';
 import { ProfileImage } from '../ui/ProfileImage';
 import { TapTarget } from '../ui/TapTarget';
 import { RankChangeBadge } from './RankChangeBadge';
 
 /** Below this window width, divided by the font scale, the points move under the name. */
 const MIN_SINGLE_LINE_WIDTH = 360;
+const IMAGE_SIZE = 36;
 
 interface RankingRowProps {
   entry: Omit<RankingEntry, 'rank' | 'fanCount'> & { rank: number | null };
   isOwn: boolean;
+}
+
+export function RankingRowPlaceholder() {
+  return (
+    <View style={styles.row}>
+      <PlaceholderBlock height={IMAGE_SIZE} />
+    </View>
+  );
 }
 
 export function RankingRow({ entry, isOwn }: RankingRowProps) {
@@ -34,7 +44,7 @@ export function RankingRow({ entry, isOwn }: RankingRowProps) {
       <AppText variant="strong" align="center" isTabular style={styles.rank}>
         {rank ?? '–'}
       </AppText>
-      <ProfileImage subject={{ id: artistId, name, imageUrl }} size={36} />
+      <ProfileImage subject={{ id: artistId, name, imageUrl }} size={IMAGE_SIZE} />
       <Column gap="none" isFlexible>
         <Row gap="xs">
           <AppText variant="strong" numberOfLines={2} style={styles.name}>

@@ -2,7 +2,7 @@ import { addDays } from '@cheerline/shared/rules/calendar';
 import { useDayKey } from '@/hooks/app/useServerClock';
 import { useLiveArtist } from '@/hooks/artists/useLiveArtist';
 import { useProfile } from '@/hooks/auth/useProfile';
-import { useDayRankingQuery, useStandingQuery } from '@/hooks/ranking/useRankingQueries';
+import { useStandingQuery } from '@/hooks/ranking/useRankingQueries';
 import { NoArtistState } from '../artists/NoArtistState';
 import { HiddenArtistNotice } from '../independence/HiddenArtistNotice';
 import { CardPlaceholder } from '../ui/Placeholders';
@@ -31,15 +31,16 @@ function OwnStanding({ artistId, isListLoaded }: { artistId: string; isListLoade
 
 export function TodayRanking() {
   const { artistId } = useProfile();
-  const rankingQuery = useDayRankingQuery(useDayKey());
+  const today = useDayKey();
   return (
     <RankingList
-      query={rankingQuery}
-      header={
+      key={today}
+      dayKey={today}
+      renderHeader={(day) =>
         artistId === null ? (
           <NoArtistState />
         ) : (
-          <OwnStanding artistId={artistId} isListLoaded={rankingQuery.data !== undefined} />
+          <OwnStanding artistId={artistId} isListLoaded={day !== undefined} />
         )
       }
     />

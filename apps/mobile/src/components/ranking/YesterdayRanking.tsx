@@ -2,7 +2,6 @@ import { addDays } from '@cheerline/shared/rules/calendar';
 import { router } from 'expo-router';
 import { useCopy } from '@/hooks/app/useCopy';
 import { useDayKey } from '@/hooks/app/useServerClock';
-import { useDayRankingQuery } from '@/hooks/ranking/useRankingQueries';
 import { Section } from '../ui/Section';
 import { DaySummary } from './DaySummary';
 import { RankingList } from './RankingList';
@@ -10,12 +9,11 @@ import { RankingList } from './RankingList';
 export function YesterdayRanking() {
   const { t, format } = useCopy();
   const dayKey = addDays(useDayKey(), -1);
-  const rankingQuery = useDayRankingQuery(dayKey);
-  const day = rankingQuery.data?.pages[0];
   return (
     <RankingList
-      query={rankingQuery}
-      header={
+      key={dayKey}
+      dayKey={dayKey}
+      renderHeader={(day) => (
         <Section
           title={day?.final ? t('ranking.finalRanking', { dayKey }) : format.shortDate(dayKey)}
           action={{
@@ -25,7 +23,7 @@ export function YesterdayRanking() {
         >
           {day && <DaySummary day={day} />}
         </Section>
-      }
+      )}
     />
   );
 }
