@@ -36,9 +36,10 @@ function RankLine({ layout, hasGrid }: { layout: ChartLayout; hasGrid?: boolean 
   );
 }
 
-/** Draws nothing until two days have a rank. */
+/** Starts at the first ranked day, and draws nothing until two days have a rank. */
 export function RankSparkline({ days }: { days: ChartDay[] }) {
-  const layout = layOutRankChart(days, SPARKLINE_SIZE);
+  const firstRankedIndex = days.findIndex((day) => day.rank !== null);
+  const layout = layOutRankChart(days.slice(firstRankedIndex), SPARKLINE_SIZE);
   if (!layout || layout.markers.length < 2) return null;
   return (
     <View aria-hidden>
