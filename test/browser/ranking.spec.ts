@@ -141,6 +141,15 @@ test("a row opens that artist's gauge", async ({ page, server }) => {
   await expect(page).toHaveURL(`/artist/${fans[0].artistId}`);
 });
 
+test("going back from an artist's gauge keeps the scroll position", async ({ page, server }) => {
+  await openAppAs(page, (await createRankedFandoms(server, 100)).at(-1), '/ranking');
+  await scrollToOwnRow(page);
+  await getButton(page, 'Group 100').click();
+  await expect(page).toHaveURL(/\/artist\//);
+  await page.goBack();
+  await expect(getButton(page, 'Group 99')).toBeInViewport();
+});
+
 test("yesterday's result is shown on one visit only", async ({ page, server }) => {
   await openAppAs(page, (await createSwappedFandoms(server)).risenFan);
   await expect(getVisibleText(page, '2nd to 1st, +20,000P')).toBeVisible();

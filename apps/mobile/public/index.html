@@ -26,6 +26,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout. Otherwise its list measures 0px rows and mounts all of them. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -87,7 +87,8 @@ export function Screen({ header, footer, children, layout = 'padded', isDark, re
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
-  hidden: { display: 'none' },
+  // With `display: none`, a list would measure 0px rows and mount all of them.
+  hidden: { visibility: 'hidden' },
   offlineNotice: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   content: { flexGrow: 1 },
   paddedContent: {
