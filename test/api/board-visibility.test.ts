@@ -1,5 +1,7 @@
 import { selectDueMonthlyWinners } from '@cheerline/server/features/board/monthly-winners';
+import { toThumbnailUrl } from '@cheerline/shared/rules/media';
 import { expect } from 'vitest';
+import { deleteAccount } from '../support/account-settings';
 import { test } from '../support/api-test';
 import {
   addPicks,
@@ -13,10 +15,6 @@ import {
   reportPhoto,
   setArtistStatus,
 } from '../support/board';
-
-function deleteAccount(server, fan) {
-  return server.sendRequest('DELETE', '/me', { caller: fan });
-}
 
 test("a block hides all of a poster's photos from the blocking fan only", async ({ server }) => {
   const { poster, viewer, photo } = await createBoard(server);
@@ -60,6 +58,23 @@ test("a hidden artist's board is closed", async ({ server }) => {
     (await reportPhoto(server, viewer, photo)).body,
   ];
   expect(responseBodies.map((body) => body.code)).toEqual(Array(6).fill('artistHidden'));
+});
+
+test("a closed board's files are served only to the poster and operators", async ({ server }) => {
+  const { artistId, poster, viewer, photo } = await createBoard(server);
+  await setArtistStatus(server, artistId, 'hidden');
+  const callers = [undefined, viewer, poster, await server.createOperator()];
+  for (const url of [photo.url, toThumbnailUrl(photo.url)]) {
+    const responses = await Promise.all(callers.map((caller) => server.sendRequest('GET', url, { caller })));
+    expect(responses.map((response) => response.status)).toEqual([404, 404, 200, 200]);
+  }
+});
+
+test("a reopened board's files are public again", async ({ server }) => {
+  const { artistId, photo } = await createBoard(server);
+  await setArtistStatus(server, artistId, 'hidden');
+  await setArtistStatus(server, artistId, 'active');
+  expect((await server.sendRequest('GET', photo.url)).status).toBe(200);
 });
 
 test('showing the artist again restores the board with its PICKs', async ({ server }) => {

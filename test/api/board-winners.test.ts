@@ -172,3 +172,15 @@ test("a hidden artist's winner is selected once the artist is shown again", asyn
   await server.advanceDays(0);
   expect(await getProfilePhotoId(server, artistId)).toBe(photo.id);
 });
+
+test('an artist has no profile image while hidden', async ({ server }) => {
+  const { artistId, photo } = await createBoard(server);
+  await server.advanceTo(APRIL_START);
+  await setArtistStatus(server, artistId, 'hidden');
+  expect(await server.getJson(`/artists/${artistId}`)).toMatchObject({
+    profilePhotoId: null,
+    imageUrl: null,
+  });
+  await setArtistStatus(server, artistId, 'active');
+  expect(await getProfilePhotoId(server, artistId)).toBe(photo.id);
+});

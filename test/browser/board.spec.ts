@@ -104,3 +104,10 @@ test("a hidden artist's board says that it is closed, and offers no upload", asy
   await expect(getVisibleText(page, 'This board is closed')).toBeVisible();
   await expect(getButton(page, 'Upload')).toBeHidden();
 });
+
+test('a poster still sees their own photo on a closed board', async ({ page, server }) => {
+  const { artistId, poster, photo } = await createBoard(server, { caption: 'Encore' });
+  await setArtistStatus(server, artistId, 'hidden');
+  await openAppAs(page, poster, `/photo/${photo.id}`);
+  await expect(page.getByRole('img', { name: 'Encore' })).toHaveJSProperty('naturalWidth', 60);
+});

@@ -30,6 +30,7 @@ export function PhotoCard({ photo }: { photo: PhotoDetail }) {
         <MediaImage
           url={photo.url}
           alt={photo.caption || t('board.photo')}
+          isPrivate={photo.isBoardClosed}
           contentFit="contain"
           style={[styles.image, { aspectRatio: Math.max(MIN_ASPECT_RATIO, photo.width / photo.height) }]}
         />

@@ -47,6 +47,7 @@ export function BoardPhotoField({
                     url={url}
                     alt={caption || t('rights.photoSubject')}
                     isThumbnail
+                    isPrivate
                     style={styles.image}
                   />
                   {id === value && (

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Artist, ArtistCorrection } from '@cheerline/shared/api/endpoints/artists';
 import { localize } from '@cheerline/shared/copy';
 import type { Transaction } from '../../db/database';
+import { refreshProfileImage } from '../board/profile-image';
 import { publishNotification } from '../notifications/publish';
 import { recordOperatorAction } from '../operator-log/record';
 import { getArtist } from './artists';
@@ -19,7 +20,7 @@ const STATUS_COPY_KEYS = {
   active: { summary: 'rights.artistRestoredDecision', body: 'rights.artistRestoredNotification' },
 } as const;
 
-/** Changes only the status, so restoring an artist brings everything back. Repeating a change has no effect. */
+/** Deletes nothing, so restoring an artist brings everything back. Repeating a change has no effect. */
 export async function setArtistStatus(
   trx: Transaction,
   { operatorId, artistId, now }: ArtistEdit,
@@ -33,6 +34,7 @@ export async function setArtistStatus(
     .returning(['name', 'currentGaugeId'])
     .executeTakeFirst();
   if (!artist) return;
+  await refreshProfileImage(trx, artistId);
 
   const summary = localize(STATUS_COPY_KEYS[status].summary, { name: artist.name });
   await publishNotification(trx, {

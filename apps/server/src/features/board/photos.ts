@@ -53,8 +53,9 @@ export async function getPhoto(
     .select('id')
     .where('photoId', '=', photoId)
     .where('userId', '=', viewerId);
-  const { isPicked, isReported, ...row } = await selectPhotosWithNames(db)
+  const { isPicked, isReported, artistStatus, ...row } = await selectPhotosWithNames(db)
     .select((eb) => [
+      'artists.status as artistStatus',
       buildIsPicked(viewerId).as('isPicked'),
       eb.exists(viewerReport).$castTo<boolean>().as('isReported'),
     ])
@@ -63,14 +64,16 @@ export async function getPhoto(
     .executeTakeFirstOrThrow(createNotFoundError);
 
   const isOwn = row.userId === viewerId;
+  const isBoardClosed = artistStatus === 'hidden';
   if (!isOwn) {
     if (row.status === 'hidden') throw createNotFoundError();
-    await assertBoardOpen(db, row.artistId);
+    if (isBoardClosed) throw new ApiError(409, 'artistHidden');
   }
   return {
     ...toPhoto(row),
     isPicked,
     isReported,
+    isBoardClosed,
     isRewardReversible: isOwn && isRewardReversible(row, clock.now()),
   };
 }

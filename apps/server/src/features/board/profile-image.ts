@@ -1,13 +1,16 @@
 import { toThumbnailUrl } from '@cheerline/shared/rules/media';
 import type { Database, Transaction } from '../../db/database';
 
+/** A hidden artist has no visible winner. */
 export function selectLatestVisibleWinner(db: Database, artistId: string) {
   return db
     .selectFrom('monthlyWinners')
     .innerJoin('photos', 'photos.id', 'monthlyWinners.photoId')
+    .innerJoin('artists', 'artists.id', 'monthlyWinners.artistId')
     .select(['photoId', 'url'])
     .where('monthlyWinners.artistId', '=', artistId)
     .where('photos.status', '=', 'visible')
+    .where('artists.status', '=', 'active')
     .orderBy('monthlyWinners.monthKey', 'desc')
     .limit(1);
 }

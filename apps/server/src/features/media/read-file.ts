@@ -1,14 +1,26 @@
 import type { Selectable } from 'kysely';
 import type { AppContext } from '../../context';
+import type { Database } from '../../db/database';
 import { createNotFoundError } from '../../db/not-found';
 import type { Tables } from '../../db/tables';
 import type { SessionUser } from '../auth/sessions';
-import { parseFileName } from './file-names';
+import { buildMediaUrl, parseFileName } from './file-names';
 
 type Media = Selectable<Tables['media']>;
 
-function isPublicMedia({ purpose, status }: Media): boolean {
-  return purpose !== 'inquiry' && status !== 'blocked';
+async function isOnClosedBoard(db: Database, mediaId: string): Promise<boolean> {
+  const artist = await db
+    .selectFrom('photos')
+    .innerJoin('artists', 'artists.id', 'photos.artistId')
+    .select('artists.status')
+    .where('url', '=', buildMediaUrl(mediaId))
+    .executeTakeFirst();
+  return artist?.status === 'hidden';
+}
+
+async function isPublicMedia(db: Database, { id, purpose, status }: Media): Promise<boolean> {
+  if (purpose === 'inquiry' || status === 'blocked') return false;
+  return purpose !== 'photo' || !(await isOnClosedBoard(db, id));
 }
 
 function canViewPrivateMedia({ ownerId, status }: Media, viewer: SessionUser | null): boolean {
@@ -23,7 +35,7 @@ export async function readMediaFile({ db, media }: AppContext, fileName: string,
     .where('id', '=', parseFileName(fileName))
     .where('status', '<>', 'deleted')
     .executeTakeFirstOrThrow(createNotFoundError);
-  const isPublic = isPublicMedia(row);
+  const isPublic = await isPublicMedia(db, row);
   const stream = isPublic || canViewPrivateMedia(row, viewer) ? await media.read(fileName) : null;
   if (!stream) throw createNotFoundError();
   return { stream, isPublic };

@@ -42,12 +42,10 @@ export async function getPublicSubject(db: Database, key: RightsSubjectKey): Pro
   const item = await findSubjectItem(db, key);
   if (!item) throw createNotFoundError();
   const { artistId, round = null, imageUrl = null, photoStatus } = item;
-  return {
-    subjectType: key.subjectType,
-    artist: await getArtist(db, artistId),
-    round,
-    imageUrl: photoStatus === 'hidden' ? null : imageUrl,
-  };
+  const artist = await getArtist(db, artistId);
+  const isPrivatePhoto =
+    key.subjectType === 'photo' && (photoStatus === 'hidden' || artist.status === 'hidden');
+  return { subjectType: key.subjectType, artist, round, imageUrl: isPrivatePhoto ? null : imageUrl };
 }
 
 export function listRemovablePhotos(db: Database, artistId: string, page: PageQuery) {

@@ -38,6 +38,8 @@ export const photoSchema = photoSummarySchema.extend({
 const photoDetailSchema = photoSchema.extend({
   isPicked: z.boolean(),
   isReported: z.boolean(),
+  /** True while the artist is hidden. The file is then served only to the poster and operators. */
+  isBoardClosed: z.boolean(),
   /** True when the caller is the poster, and deleting the photo now would take its points back. */
   isRewardReversible: z.boolean(),
 });
