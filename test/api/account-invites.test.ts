@@ -76,3 +76,11 @@ test("a deleted inviter's code does not block sign-up", async ({ server }) => {
   await deleteAccount(server, inviter);
   expect((await signUp(server, email, { inviteCode: inviter.inviteCode })).nickname).toBe('newcomer');
 });
+
+test('an invite that succeeds after the inviter left stores no count', async ({ server }) => {
+  const inviter = await createInviter(server);
+  const friend = await signUp(server, email, { inviteCode: inviter.inviteCode });
+  await deleteAccount(server, inviter);
+  await setArtist(server, friend, inviter.artistId);
+  expect(await server.db.selectFrom('inviteCounts').selectAll().execute()).toEqual([]);
+});

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { test } from '../support/api-test';
-import { createBoard, deletePhoto, pickPhoto, suspendAccount } from '../support/board';
+import { createBoard, deletePhoto, pickPhoto, restoreAccount, suspendAccount } from '../support/board';
 
 async function searchNicknames(server, search) {
   const page = await server.getJson(
@@ -8,12 +8,6 @@ async function searchNicknames(server, search) {
     await server.createOperator(),
   );
   return page.items.map((account) => account.nickname);
-}
-
-async function restoreAccount(server, account) {
-  return server.sendRequest('DELETE', `/admin/accounts/${account.id}/suspension`, {
-    caller: await server.createOperator(),
-  });
 }
 
 async function resetNickname(server, account) {

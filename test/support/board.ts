@@ -68,6 +68,12 @@ export async function suspendAccount(server, account, reason = 'Spam') {
   });
 }
 
+export async function restoreAccount(server, account) {
+  return server.sendRequest('DELETE', `/admin/accounts/${account.id}/suspension`, {
+    caller: await server.createOperator(),
+  });
+}
+
 export async function listPhotoIds(server, fan, sort = 'newest') {
   const { items } = await server.getJson(`/photos?artistId=${fan.artistId}&sort=${sort}`, fan);
   return items.map((photo) => photo.id);

@@ -1,3 +1,4 @@
+import Ban from 'lucide-react-native/icons/ban';
 import Coins from 'lucide-react-native/icons/coins';
 import Images from 'lucide-react-native/icons/images';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -12,7 +13,7 @@ import { Section } from '../ui/Section';
 
 export function DeletionSummary() {
   const { t } = useCopy();
-  const { points } = useProfile();
+  const { points, suspensionReason } = useProfile();
   return (
     <>
       <Callout tone="warning" message={t('account.deleteWarning')} />
@@ -47,6 +48,13 @@ export function DeletionSummary() {
             title={t('account.keptIdentity')}
             description={t('account.keptIdentityHint')}
           />
+          {suspensionReason !== null && (
+            <MenuRow
+              icon={Ban}
+              title={t('account.keptSuspension')}
+              description={t('account.keptSuspensionHint')}
+            />
+          )}
         </RowGroup>
       </Section>
     </>

@@ -40,7 +40,8 @@ create table invite_counts (
 
 create table deleted_identities (
   email_hash text primary key,
-  deleted_at timestamptz not null
+  deleted_at timestamptz not null,
+  was_suspended boolean not null
 );
 
 create table sessions (

@@ -39,7 +39,7 @@ export interface AccountTables {
   };
   /** Successful invites by inviter. It is not a `users` column, so counting needs no second user lock. */
   inviteCounts: { userId: string; inviteCount: number };
-  deletedIdentities: { emailHash: string; deletedAt: Date };
+  deletedIdentities: { emailHash: string; deletedAt: Date; wasSuspended: boolean };
   /** `userId` is null between verification and sign-up. */
   sessions: { tokenHash: string; userId: string | null; inviteCode: string | null; expiresAt: Date };
   verificationCodes: {

@@ -53,7 +53,8 @@ export function deleteAccount({ db, clock, settings }: AppContext, userId: strin
   return db.transaction().execute(async (trx) => {
     await lockUser(trx, userId);
     const now = clock.now();
-    const emailHash = hashEmail(settings.secret, (await getProfile(trx, userId, now)).email);
+    const { email, suspensionReason } = await getProfile(trx, userId, now);
+    const emailHash = hashEmail(settings.secret, email);
     await deleteUserBoardData(trx, userId, now);
 
     // Clearing unique columns waits for, then blocks, inserts that reference this row. It must precede the
@@ -67,10 +68,12 @@ export function deleteAccount({ db, clock, settings }: AppContext, userId: strin
       .deleteFrom('verificationCodes')
       .where('recipientHash', 'in', [emailHash, hashPhoneCodeRecipient(settings.secret, userId)])
       .execute();
+    // Only the fact of a suspension is kept, because its reason can contain personal data.
+    const deletion = { deletedAt: now, wasSuspended: suspensionReason !== null };
     await trx
       .insertInto('deletedIdentities')
-      .values({ emailHash, deletedAt: now })
-      .onConflict((conflict) => conflict.column('emailHash').doUpdateSet({ deletedAt: now }))
+      .values({ emailHash, ...deletion })
+      .onConflict((conflict) => conflict.column('emailHash').doUpdateSet(deletion))
       .execute();
   });
 }

@@ -5,15 +5,17 @@ import { getArtist } from '../artists/artists';
 
 /** Credits the inviter of `newFanId`, if there is one. Call it once, when the new fan first chooses an artist. */
 export async function countSuccessfulInvite(trx: Transaction, newFanId: string): Promise<void> {
-  const { invitedBy } = await trx
-    .selectFrom('users')
-    .select('invitedBy')
-    .where('id', '=', newFanId)
-    .executeTakeFirstOrThrow();
-  if (invitedBy === null) return;
+  const inviter = await trx
+    .selectFrom('users as newFan')
+    .innerJoin('users as inviter', 'inviter.id', 'newFan.invitedBy')
+    .select('inviter.id')
+    .where('newFan.id', '=', newFanId)
+    .where('inviter.deleted', '=', false)
+    .executeTakeFirst();
+  if (!inviter) return;
   await trx
     .insertInto('inviteCounts')
-    .values({ userId: invitedBy, inviteCount: 1 })
+    .values({ userId: inviter.id, inviteCount: 1 })
     .onConflict((conflict) =>
       conflict
         .column('userId')

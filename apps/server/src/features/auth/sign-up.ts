@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { ApiError, createFieldError } from '@cheerline/shared/api';
 import type { Profile } from '@cheerline/shared/api/endpoints/profile';
-import type { Language } from '@cheerline/shared/copy';
+import { getTranslator, type Language } from '@cheerline/shared/copy';
 import { findBirthDateError, TERMS_VERSION } from '@cheerline/shared/rules/accounts';
 import { toDayKey, type DayKey } from '@cheerline/shared/rules/calendar';
 import type { AppContext } from '../../context';
@@ -63,7 +63,7 @@ export async function signUp(
       .executeTakeFirstOrThrow(() => new ApiError(401, 'unauthorized'));
     const deletion = await trx
       .selectFrom('deletedIdentities')
-      .select('deletedAt')
+      .select(['deletedAt', 'wasSuspended'])
       .where('emailHash', '=', emailHash)
       .executeTakeFirst();
     const inviterCode = deletion ? null : (input.inviteCode ?? storedSession.inviteCode);
@@ -80,6 +80,9 @@ export async function signUp(
           inviterCode &&
           trx.selectFrom('users').select('id').where('inviteCode', '=', inviterCode.toUpperCase()),
         previousDeletionDay: deletion && toDayKey(deletion.deletedAt),
+        suspensionReason: deletion?.wasSuspended
+          ? getTranslator(input.language).t('moderation.rejoinedReason')
+          : null,
         language: input.language,
         termsVersion: TERMS_VERSION,
         termsAcceptedAt: now,

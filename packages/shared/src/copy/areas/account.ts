@@ -149,6 +149,11 @@ const deletionCopy = {
     en: "If you rejoin, you won't count as a new fan, and you earn no points until midnight KST tonight.",
     ko: '다시 가입해도 신규 팬으로 세지 않고, 오늘 자정(한국 시간)까지는 포인트를 받을 수 없어요.',
   },
+  keptSuspension: { en: 'Your suspension', ko: '이용 정지' },
+  keptSuspensionHint: {
+    en: 'If you rejoin, the new account is suspended too.',
+    ko: '다시 가입해도 정지는 이어져요.',
+  },
   deleteConfirmation: {
     en: 'I understand, and I want to delete my account.',
     ko: '위 내용을 확인했으며 탈퇴하겠습니다.',

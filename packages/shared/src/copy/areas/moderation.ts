@@ -88,6 +88,10 @@ export const moderationCopy = {
     en: "Your points are safe. Until this ends, you can't earn, fill, post or PICK.",
     ko: '포인트는 그대로 있어요. 정지가 풀릴 때까지 적립, 채우기, 게시, PICK을 할 수 없어요.',
   },
+  rejoinedReason: {
+    en: 'Your previous account was suspended when you deleted it.',
+    ko: '이전 계정이 정지된 상태에서 탈퇴했어요.',
+  },
   contactUs: { en: 'Contact us', ko: '문의하기' },
   accountRestoredTitle: { en: 'Your account is restored', ko: '계정 정지가 해제되었어요' },
   accountRestoredBody: {

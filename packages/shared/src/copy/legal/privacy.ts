@@ -69,8 +69,8 @@ export const privacySections: LegalSection[] = [
         ko: '집계 유지와 조치 검토를 위해 포인트 내역, 채우기, 신고, 계정의 날짜 정보와 설정, 운영자의 조치 기록은 이름 없이 임의 식별자로만 남습니다.',
       },
       {
-        en: 'We keep a keyed hash of your e-mail address and the time of deletion, with no end date. The hash does not show your address. It only lets us recognise it if you rejoin, so that you don’t count as a new fan or earn a day’s points twice.',
-        ko: '이메일 주소를 비밀 키로 변환한 해시와 탈퇴 시각은 기한 없이 보관합니다. 해시로는 주소를 알 수 없으며, 재가입을 알아보고 신규 팬 집계와 당일 포인트의 중복을 막는 데에만 씁니다.',
+        en: 'We keep a keyed hash of your e-mail address, the time of deletion and whether the account was suspended, with no end date. The hash does not show your address. It only lets us recognise it if you rejoin, so that a suspension continues and you don’t count as a new fan or earn a day’s points twice.',
+        ko: '이메일 주소를 비밀 키로 변환한 해시, 탈퇴 시각, 이용 정지 여부는 기한 없이 보관합니다. 해시로는 주소를 알 수 없으며, 재가입을 알아보고 신규 팬 집계와 당일 포인트의 중복을 막고 이용 정지를 이어 가는 데에만 씁니다.',
       },
     ],
   },
