@@ -3,11 +3,12 @@ import { CHROMIUM_LAUNCH_OPTIONS } from '../../scripts/chromium';
 import { getBalance, listPhotoIds, postPhoto } from '../support/board';
 import {
   createAnimatedGif,
+  createHeicFile,
   createRotatedJpeg,
   createTransparentPng,
   readTopLeftColor,
 } from '../support/images';
-import { createImage } from '../support/media';
+import { createImage, uploadFile } from '../support/media';
 import { getButton, getVisibleText } from './support/actions';
 import { choosePhoto, submitUploadForm } from './support/board-actions';
 import { expect, openAppAs, test } from './support/fixtures';
@@ -152,4 +153,17 @@ test('a HEIC file named a.jpg gets a refusal that names HEIC', async ({ page, se
   const heicHeader = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic');
   await choosePhoto(page, { name: 'a.jpg', mimeType: 'image/jpeg', buffer: heicHeader });
   await expect(page.getByRole('alert')).toContainText("HEIC images aren't supported");
+});
+
+test("the server's refusal of HEIC keeps the form and earns nothing", async ({ page, server }) => {
+  const fan = await openUploadScreen(page, server);
+  // The app converts every image, so the refusal of an unconverted one is replayed.
+  const { status, body } = await uploadFile(server, fan, await createHeicFile());
+  await page.route('**/media?*', (route) => route.fulfill({ status, json: body }));
+  await page.getByLabel('Caption').fill('Encore');
+  await choosePhoto(page);
+  await submitUploadForm(page);
+  await expect(page.getByRole('alert').filter({ hasText: 'HEIC' })).toBeVisible();
+  await expect(page.getByLabel('Caption')).toHaveValue('Encore');
+  expect(await getBalance(server, fan)).toBe(0);
 });
