@@ -46,6 +46,31 @@ test('scrolling the grid loads the next page', async ({ page, server }) => {
   }).toPass();
 });
 
+test('loading the next page does not cancel the refresh of a cached grid', async ({ page, server }) => {
+  const { poster, viewer } = await createBoard(server, { caption: 'Oldest' });
+  await Promise.all(Array.from({ length: 30 }, () => postPhoto(server, viewer)));
+  // The first page ends on screen, so the next page is requested without scrolling.
+  await page.setViewportSize({ width: 390, height: 1800 });
+  // A device clock on another day would cause a second refresh.
+  await page.clock.setSystemTime(server.clock.now());
+  await openAppAs(page, viewer, '/board');
+  await getButton(page, 'Oldest').waitFor();
+  await page.waitForFunction(() => localStorage.getItem('cheerline.queries')?.includes('"photos"'));
+  await postPhoto(server, poster, { caption: 'Latest' });
+
+  // The refresh is delayed until the end of the cached page has rendered.
+  await page.route(
+    '**/photos?*',
+    async (route) => {
+      await getButton(page, 'Photo, 0 PICKs').nth(28).hover();
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  await page.reload();
+  await expect(getButton(page, /^(Latest|Oldest),/)).toHaveCount(2);
+});
+
 test('a report is sent with its reason', async ({ page, server }) => {
   const { viewer } = await createBoard(server, { caption: 'Encore' });
   await openPhotoAs(page, viewer);

@@ -26,7 +26,11 @@ export function PagedList<Item>({ query, items, footer, ...listProps }: PagedLis
       query={query}
       items={listItems}
       onEndReached={() => {
-        if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+        // Cancelling a running refetch would leave the loaded pages stale, so the next page waits for it.
+        const runningRefetch = query.isRefetching
+          ? query.refetch({ cancelRefetch: false })
+          : Promise.resolve();
+        if (query.hasNextPage) void runningRefetch.then(() => query.fetchNextPage({ cancelRefetch: false }));
       }}
       footer={
         <>
