@@ -57,6 +57,19 @@ test('an operator publishes a notice that fans can read', async ({ page, server,
   await expect(getVisibleText(page, 'Tonight at 03:00.')).toBeVisible();
 });
 
+test("a notice is dated in the fan's time zone", async ({ server, openDevice }) => {
+  const operator = await server.createOperator();
+  const notice = (await createNotice(server, operator)).body;
+  await server.sendRequest('PUT', `/admin/notices/${notice.id}`, {
+    caller: operator,
+    body: { ...notice, title: 'Moved' },
+  });
+  // It is 10 March in KST.
+  const page = await openDevice({ timezoneId: 'America/Los_Angeles' });
+  await openAppAs(page, await server.createFan(), `/notices/${notice.id}`);
+  await expect(getVisibleText(page, 'Mar 2030')).toHaveText(['9 Mar 2030', 'Edited 9 Mar 2030']);
+});
+
 test('an operator edits a notice twice in a row', async ({ page, server }) => {
   const operator = await server.createOperator();
   await createNotice(server, operator);

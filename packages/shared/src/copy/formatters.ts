@@ -28,6 +28,9 @@ export function createFormatters(language: Language) {
     date: (dayKey: DayKey) => dateFormat.format(new Date(dayKey)),
     shortDate: (dayKey: DayKey) => shortDateFormat.format(new Date(dayKey)),
     /** Formats an instant in the device's time zone. */
+    localDate: (instant: string | Date) =>
+      new Date(instant).toLocaleDateString(locale, { ...dayAndMonth, year: 'numeric' }),
+    /** Formats an instant in the device's time zone. */
     time: (instant: string | Date) => new Date(instant).toLocaleTimeString(locale, hourAndMinute),
     /** Formats an instant in the device's time zone. */
     dateTime: (instant: string | Date) =>

@@ -1,5 +1,4 @@
 import type { ModeratedAccount } from '@cheerline/shared/api/endpoints/moderation';
-import { toDayKey } from '@cheerline/shared/rules/calendar';
 import { useState } from 'react';
 import { useCopy } from '@/hooks/app/useCopy';
 import { RowGroup } from '../ui/Card';
@@ -15,9 +14,7 @@ export function AccountReview({ account }: { account: ModeratedAccount }) {
     <>
       <RowGroup>
         <AccountRow account={account} />
-        <DetailRow label={t('moderation.joined')}>
-          {format.date(toDayKey(new Date(account.createdAt)))}
-        </DetailRow>
+        <DetailRow label={t('moderation.joined')}>{format.localDate(account.createdAt)}</DetailRow>
       </RowGroup>
       <SegmentedTabs
         value={tab}

@@ -1,5 +1,4 @@
 import type { Notice } from '@cheerline/shared/api/endpoints/notices';
-import { toDayKey } from '@cheerline/shared/rules/calendar';
 import { useCopy } from '@/hooks/app/useCopy';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -11,7 +10,7 @@ export function NoticeArticle({ notice }: { notice: Notice }) {
     <Card>
       <Column gap="xs">
         <AppText variant="eyebrow" color="accent">
-          {format.date(toDayKey(new Date(notice.publishedAt)))}
+          {format.localDate(notice.publishedAt)}
         </AppText>
         <AppText role="heading" variant="heading">
           {notice.title}
@@ -20,7 +19,7 @@ export function NoticeArticle({ notice }: { notice: Notice }) {
       <AppText selectable>{notice.body}</AppText>
       {notice.editedAt !== null && (
         <AppText variant="caption" color="quiet">
-          {t('notices.editedOn', { dayKey: toDayKey(new Date(notice.editedAt)) })}
+          {t('notices.editedOn', { editedAt: notice.editedAt })}
         </AppText>
       )}
     </Card>

@@ -1,4 +1,3 @@
-import { toDayKey } from '@cheerline/shared/rules/calendar';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useCopy } from '@/hooks/app/useCopy';
@@ -18,7 +17,7 @@ export function NoticeList({ onSelect }: { onSelect: (noticeId: string) => void 
         <MenuRow
           icon={Megaphone}
           title={notice.title}
-          description={format.date(toDayKey(new Date(notice.publishedAt)))}
+          description={format.localDate(notice.publishedAt)}
           onPress={() => onSelect(notice.id)}
         />
       )}

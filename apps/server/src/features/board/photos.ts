@@ -37,7 +37,7 @@ export function selectPhotosWithNames(db: Database) {
     .$narrowType<{ nickname: NotNull }>();
 }
 
-export type PhotoRowWithNames = PhotoRow & { nickname: string; photoUrl: string | null; artistName: string };
+type PhotoRowWithNames = PhotoRow & { nickname: string; photoUrl: string | null; artistName: string };
 
 export function toPhoto({ userId, nickname, photoUrl, createdAt, ...row }: PhotoRowWithNames) {
   return { ...row, poster: { id: userId, nickname, photoUrl }, createdAt: createdAt.toISOString() };

@@ -3,7 +3,7 @@ import type { Messages } from '../language';
 export const noticeCopy = {
   title: { en: 'Notices', ko: '공지사항' },
   detailTitle: { en: 'Notice', ko: '공지' },
-  editedOn: { en: 'Edited {{dayKey, date}}', ko: '{{dayKey, date}} 수정됨' },
+  editedOn: { en: 'Edited {{editedAt, localDate}}', ko: '{{editedAt, localDate}} 수정됨' },
   emptyTitle: { en: 'No notices yet', ko: '아직 공지가 없어요' },
   emptyBody: { en: 'News about Cheerline will appear here.', ko: '치어라인 소식이 여기에 올라와요.' },
   newTitle: { en: 'New notice', ko: '새 공지' },
