@@ -70,6 +70,12 @@ test("a closed board's files are served only to the poster and operators", async
   }
 });
 
+test("the public description of a closed board's photo has no image", async ({ server }) => {
+  const { artistId, photo } = await createBoard(server);
+  await setArtistStatus(server, artistId, 'hidden');
+  expect((await server.getJson(`/rights-subjects/photo/${photo.id}`)).imageUrl).toBeNull();
+});
+
 test("a reopened board's files are public again", async ({ server }) => {
   const { artistId, photo } = await createBoard(server);
   await setArtistStatus(server, artistId, 'hidden');
