@@ -1,4 +1,4 @@
-import { addReports, createBoard, listPhotoIds } from '../support/board';
+import { addReports, createBoard, listPhotoIds, suspendAccount } from '../support/board';
 import { getButton, getVisibleText, openTab } from './support/actions';
 import { confirmDialog } from './support/board-actions';
 import { expect, openAppAs, test } from './support/fixtures';
@@ -66,4 +66,19 @@ test('an operator finds an account by nickname and resets the nickname', async (
   await page.getByLabel('Reason').fill('It poses as an agency.');
   await getButton(page, 'Reset nickname').click();
   await expect(getVisibleText(page, /^fan\d{9}$/)).toBeVisible();
+});
+
+test('a suspended fan gets the reason instead of the upload form', async ({ page, server }) => {
+  const fan = await server.createFan({ artistId: await server.createArtist() });
+  await suspendAccount(server, fan, 'Ticket resale');
+  await openAppAs(page, fan, '/upload');
+  await expect(getVisibleText(page, 'Reason: Ticket resale')).toBeVisible();
+  await expect(getButton(page, 'Post photo')).toBeHidden();
+});
+
+test('the deletion screen tells a suspended fan that the suspension continues', async ({ page, server }) => {
+  const fan = await server.createFan();
+  await suspendAccount(server, fan);
+  await openAppAs(page, fan, '/delete-account');
+  await expect(getVisibleText(page, 'the new account is suspended too')).toBeVisible();
 });

@@ -15,9 +15,8 @@ export default function UploadScreen() {
   return (
     <Screen header={<BackHeader title={t('board.uploadTitle')} fallback="/board" />}>
       <SuspensionNotice />
-      {artistId === null ? (
-        <NoArtistState />
-      ) : (
+      {artistId === null && <NoArtistState />}
+      {artistId !== null && profile.suspensionReason === null && (
         <>
           <UploadSummary artistId={artistId} />
           <UploadForm artistId={artistId} />
