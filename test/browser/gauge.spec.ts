@@ -53,6 +53,14 @@ test("yesterday's result appears below the Fill button", async ({ page, server }
   expect(resultBox.y).toBeGreaterThan(buttonBox.y);
 });
 
+test("a completed round's line shows the last stop without the train", async ({ page, server }) => {
+  const artistId = await server.createArtist();
+  await fillAsNewFan(server, artistId, 1_000_000);
+  await page.goto(`/round/${artistId}/1`);
+  const line = page.getByRole('progressbar', { name: 'Progress toward the subway ad' });
+  await expect(line.locator('svg')).toHaveCount(1);
+});
+
 test('Home and the Fill sheet share one stream', async ({ page, server }) => {
   const requests = [];
   page.on('request', (request) => requests.push(request));

@@ -46,6 +46,7 @@ const PALETTES = {
 export function GaugeLine({ percent, isDark }: { percent: number; isDark?: boolean }) {
   const { t } = useCopy();
   const palette = PALETTES[isDark ? 'dark' : 'light'];
+  const isComplete = percent === 100;
   const position = useSharedValue(percent);
   useEffect(() => {
     // A lower value means a new round, which departs from the first stop instead of running backwards.
@@ -54,7 +55,7 @@ export function GaugeLine({ percent, isDark }: { percent: number; isDark?: boole
   }, [percent, position]);
   // The offset makes the train stop beside the terminus instead of covering it.
   const trainOffset = useDerivedValue(() =>
-    interpolate(position.get(), FINAL_SEGMENT_PERCENTS, [0, MAX_TRAIN_OFFSET], 'clamp'),
+    isComplete ? 0 : interpolate(position.get(), FINAL_SEGMENT_PERCENTS, [0, MAX_TRAIN_OFFSET], 'clamp'),
   );
   const travelledStyle = useAnimatedStyle(() => ({
     width: `${position.get()}%`,
@@ -97,23 +98,30 @@ export function GaugeLine({ percent, isDark }: { percent: number; isDark?: boole
       ))}
       <View style={[styles.station, styles.lastStation]}>
         <View
-          style={[styles.terminus, { backgroundColor: palette.stop, borderColor: colors[palette.terminus] }]}
+          style={[
+            styles.terminus,
+            isComplete
+              ? { backgroundColor: palette.travelled, borderColor: palette.travelled }
+              : { backgroundColor: palette.stop, borderColor: colors[palette.terminus] },
+          ]}
         >
-          <Megaphone size={17} color={colors[palette.terminus]} />
+          <Megaphone size={17} color={isComplete ? palette.stop : colors[palette.terminus]} />
         </View>
         <AppText variant="eyebrow" color={palette.terminus} allowFontScaling={false}>
           {t('gauge.lastStop')}
         </AppText>
       </View>
-      <Animated.View
-        style={[
-          styles.train,
-          { backgroundColor: palette.travelled, borderColor: palette.background },
-          trainStyle,
-        ]}
-      >
-        <TrainFront size={20} color={palette.stop} />
-      </Animated.View>
+      {!isComplete && (
+        <Animated.View
+          style={[
+            styles.train,
+            { backgroundColor: palette.travelled, borderColor: palette.background },
+            trainStyle,
+          ]}
+        >
+          <TrainFront size={20} color={palette.stop} />
+        </Animated.View>
+      )}
     </View>
   );
 }
