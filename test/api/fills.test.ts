@@ -123,3 +123,9 @@ test('a request that fails in the database does not fail its batch', async ({ se
   );
   expect((await server.getJson('/me', fans[12])).points).toBe(100);
 });
+
+test('fills beyond the burst limit of a token are refused before they are queued', async ({ server }) => {
+  const caller = { token: 'unknown', artistId: await server.createArtist() };
+  const responses = await Promise.all(Array.from({ length: 110 }, () => server.fillGauge(caller, 1)));
+  expect(responses.filter((response) => response.status === 429)).toHaveLength(10);
+});

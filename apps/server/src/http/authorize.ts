@@ -23,7 +23,13 @@ export async function authorizeRequest(
   request: FastifyRequest,
 ): Promise<RequestIdentity> {
   const token = BEARER_HEADER.exec(request.headers.authorization ?? '')?.[1];
-  if (token !== undefined && endpoint.defersAuthentication) return { tokenHash: hashToken(token) };
+  if (token !== undefined && endpoint.defersAuthentication) {
+    // The account is not known yet. Limiting by token keeps one client from filling a queue.
+    const tokenHash = hashToken(token);
+    const rateLimitError = limiters.account.consume(tokenHash);
+    if (rateLimitError) throw rateLimitError;
+    return { tokenHash };
+  }
 
   const session = token === undefined ? null : await findSession(context, token);
   const user = session?.user ?? null;
