@@ -1,3 +1,5 @@
+import { lockSubject } from '@cheerline/server/db/advisory-lock';
+import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { test } from '../support/api-test';
 import {
@@ -110,6 +112,21 @@ test('a closed day keeps its minimum after the minimum is removed', async ({ ser
   expect((await server.getJson('/ranking')).minimum).toBeNull();
   const { result } = await server.getJson(`/ranking/artists/${fans[1].artistId}/days/2030-03-11`);
   expect(result).toMatchObject({ status: 'belowMinimum', minimum: { fanCount: 2, points: 0 } });
+});
+
+test('a minimum that races the close does not apply to the day that the close opens', async ({ server }) => {
+  let pendingResponse;
+  await server.db.transaction().execute(async (trx) => {
+    await lockSubject(trx, 'dailyClose');
+    await trx
+      .insertInto('closedDays')
+      .values({ dayKey: '2030-03-10', closedAt: server.clock.now() })
+      .execute();
+    pendingResponse = publishMinimum(server, { points: 500 });
+    const blockedLocks = sql`select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`;
+    await expect.poll(async () => (await blockedLocks.execute(trx)).rows, { timeout: 5000 }).toHaveLength(1);
+  });
+  expect((await pendingResponse).body.effectiveDay).toBe('2030-03-12');
 });
 
 test('a minimum is a public decision', async ({ server }) => {
