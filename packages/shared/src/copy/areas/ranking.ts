@@ -227,8 +227,8 @@ const operatorCopy = {
   },
   lastCloses: { en: 'Last closes', ko: '최근 마감' },
   closedDaySummary: {
-    en: 'Closed {{closedAt, dateTime}} · {{fandomCount, number}} ranked\n{{bonusPoints, points}} in bonuses',
-    ko: '{{closedAt, dateTime}} 마감 · 팬덤 {{fandomCount, number}}곳\n보너스 {{bonusPoints, points}}',
+    en: 'Closed {{closedAt, dateTime}}\n{{fandomCount, number}} ranked\n{{bonusPoints, points}} in bonuses',
+    ko: '{{closedAt, dateTime}} 마감\n팬덤 {{fandomCount, number}}곳\n보너스 {{bonusPoints, points}}',
   },
   onTime: { en: 'On time', ko: '정시' },
   late: { en: 'Late', ko: '지연' },
