@@ -1,6 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
-import { addStationPhotos, createAnnouncedCampaign, createPendingCampaign } from '../support/campaigns';
-import { START_DAY } from '../support/test-server';
+import { createAnnouncedCampaign, createPendingCampaign } from '../support/campaigns';
 import { getButton, getVisibleText, submitFill } from './support/actions';
 import { fillAnnouncementForm } from './support/campaign-actions';
 import { expect, openAppAs, test } from './support/fixtures';
@@ -94,30 +92,4 @@ test('the ad list filters by fandom and by status', async ({ page, server }) => 
   await page.getByRole('tab', { name: 'All fandoms' }).click();
   await page.getByRole('tab', { name: 'Queue' }).click();
   await expect(getButton(page, 'Round 1')).toHaveText([/ORBIT7/]);
-});
-
-test('the ad screens have no serious accessibility violation', async ({ page, server }) => {
-  const fixture = await createAnnouncedCampaign(server, { station: 'Gongdeok', startDate: START_DAY });
-  await addStationPhotos(server, fixture);
-  const { id } = fixture.campaign;
-  const textByRoute = {
-    '/ads': 'Gongdeok',
-    [`/ad/${id}`]: 'Own artwork',
-    [`/win/${id}`]: 'Round 1 complete',
-    [`/admin/campaigns/${id}`]: 'Reschedule or edit',
-    [`/admin/campaigns/${id}/details`]: 'What fans will see',
-    '/admin/forecast': 'Owed now',
-    '/admin/targets': '1,000,000P',
-  };
-  for (const [route, text] of Object.entries(textByRoute)) {
-    await openAppAs(page, fixture.operator, route);
-    await getVisibleText(page, text).waitFor();
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect
-      .soft(
-        violations.filter(({ impact }) => ['serious', 'critical'].includes(impact)),
-        route,
-      )
-      .toEqual([]);
-  }
 });

@@ -1,14 +1,23 @@
-import { screen } from '@testing-library/react-native';
-import { renderApp, sampleAccounts } from './render-app';
+import { getTranslator } from '@cheerline/shared/copy';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildScreenUrl, getExpectedText, SCREENS_BY_ROLE } from '../screens/screen-list';
+import { getQueryErrors, renderApp, routeParams, waitForQueries } from './render-app';
 
-test.each([
-  ['Welcome', '/', undefined, 'Send me a sign-in link'],
-  ['Home', '/', 'fan', /^Fill · you have/],
-  ['Missions', '/missions', 'fan', /-day streak$/],
-  ['Artist Pick', '/pick-artist', 'fan', 'Cobalt Youth'],
-  ['Request artist', '/request-artist', 'fan', 'Send request'],
-  ['the request queue', '/admin/artist-requests', 'operator', 'Moon Garden'],
-])('%s renders', async (_screenName, route, accountName, expectedText) => {
-  await renderApp(route, sampleAccounts[accountName]);
-  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+describe.each(Object.entries(SCREENS_BY_ROLE))('%s', (role, entries) => {
+  test.each(entries)('$route renders with its data', async (entry) => {
+    await renderApp(buildScreenUrl(entry, routeParams), role);
+    await screen.findAllByText(getExpectedText(entry, getTranslator('en')), { exact: false });
+    await waitForQueries();
+    expect(getQueryErrors()).toEqual([]);
+  });
+});
+
+test('the Fill sheet opens from Home', async () => {
+  await renderApp('/', 'fan');
+  const fillButton = await screen.findByText(/^Fill · you have/);
+  expect(screen.queryByLabelText('Amount')).toBeNull();
+
+  fireEvent.press(fillButton);
+  expect(await screen.findByLabelText('Amount')).toBeOnTheScreen();
+  await waitForQueries();
 });

@@ -13,10 +13,35 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+
+// The library's mock mounts a modal's content even while it is closed.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const libraryMock = require('@gorhom/bottom-sheet/mock');
+  class BottomSheetModal extends libraryMock.BottomSheetModal {
+    present() {
+      this.setState({ isPresented: true });
+    }
+    dismiss() {
+      this.setState({ isPresented: false });
+    }
+    render() {
+      return this.state?.isPresented ? this.props.children : null;
+    }
+  }
+  return { __esModule: true, ...libraryMock, BottomSheetModal };
+});
 
 // Jest has no native networking, so axios's Node build carries requests to the real server.
 jest.mock('axios', () => require('../../node_modules/axios/dist/node/axios.cjs'));
+jest.mock('expo/fetch', () => ({
+  async fetch(url, options) {
+    const { status, data } = await require('axios').get(url, { ...options, responseType: 'stream' });
+    return { ok: true, status, body: require('node:stream').Readable.toWeb(data) };
+  },
+}));
+
+// Jest has no layout, so a list would mount no rows. FlashList's own `jestSetup` names an export that it lacks.
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
 
 jest.mock('expo-secure-store', () => {
   const items = new Map();
@@ -30,3 +55,16 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: require('node:crypto').randomUUID,
 }));
+
+// Real responses and timers update state at any time, so React must not expect updates inside `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+// React reports a crashed screen and invalid props through the console.
+const consoleSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
+afterEach(() => {
+  const messages = consoleSpies.flatMap((spy) => spy.mock.calls.map(([message]) => String(message)));
+  for (const spy of consoleSpies) spy.mockClear();
+  expect(messages).toEqual([]);
+});

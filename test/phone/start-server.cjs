@@ -2,7 +2,7 @@ const { fork } = require('node:child_process');
 
 module.exports = async function startServer() {
   const serverProcess = fork(`${__dirname}/server.ts`, { execArgv: ['--import', 'tsx'] });
-  const { url, accounts } = await new Promise((resolve, reject) => {
+  const { url, sampleData } = await new Promise((resolve, reject) => {
     serverProcess.once('message', resolve);
     serverProcess.once('exit', (exitCode) =>
       reject(new Error(`The test server exited with code ${exitCode}`)),
@@ -10,5 +10,5 @@ module.exports = async function startServer() {
   });
   globalThis.serverProcess = serverProcess;
   process.env.EXPO_PUBLIC_API_URL = url;
-  process.env.SAMPLE_ACCOUNTS = JSON.stringify(accounts);
+  process.env.SAMPLE_DATA = JSON.stringify(sampleData);
 };
