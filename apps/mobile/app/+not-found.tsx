@@ -1,8 +1,6 @@
-import { router } from 'expo-router';
-import Signpost from 'lucide-react-native/icons/signpost';
 import { Column } from '@/components/ui/Layout';
+import { NotFoundMessage } from '@/components/ui/NotFoundMessage';
 import { Screen } from '@/components/ui/Screen';
-import { StateMessage } from '@/components/ui/StateMessage';
 import { useCopy } from '@/hooks/app/useCopy';
 
 export default function NotFoundScreen() {
@@ -10,12 +8,7 @@ export default function NotFoundScreen() {
   return (
     <Screen>
       <Column isFlexible justify="center">
-        <StateMessage
-          icon={Signpost}
-          title={t('common.notFoundTitle')}
-          message={t('common.notFoundBody')}
-          action={{ label: t('common.goHome'), onPress: () => router.replace('/') }}
-        />
+        <NotFoundMessage message={t('common.notFoundBody')} />
       </Column>
     </Screen>
   );

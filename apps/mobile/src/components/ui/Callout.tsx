@@ -29,7 +29,7 @@ export function Callout({ message, tone = 'neutral', icon, action }: CalloutProp
       <AppText variant="caption" color={foreground} style={styles.message}>
         {message}
       </AppText>
-      {action && <TextButton {...action} color={foreground} />}
+      {action && <TextButton {...action} color={tone === 'neutral' ? 'accent' : foreground} />}
     </Row>
   );
 }

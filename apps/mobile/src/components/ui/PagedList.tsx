@@ -3,7 +3,9 @@ import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query
 import { useMemo } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useCopy } from '@/hooks/app/useCopy';
+import { getErrorMessage } from '@/lib/api/error-message';
 import { colors } from '@/theme';
+import { Callout } from './Callout';
 import { QueryList, type QueryListProps } from './QueryList';
 
 interface PagedListProps<Item> extends Omit<QueryListProps<Item>, 'items' | 'onEndReached'> {
@@ -36,6 +38,13 @@ export function PagedList<Item>({ query, items, footer, ...listProps }: PagedLis
         <>
           {query.isFetchingNextPage && (
             <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
+          )}
+          {query.isFetchNextPageError && !query.isFetchingNextPage && (
+            <Callout
+              tone="warning"
+              message={getErrorMessage(query.error)}
+              action={{ label: t('common.retry'), onPress: () => void query.fetchNextPage() }}
+            />
           )}
           {footer}
         </>

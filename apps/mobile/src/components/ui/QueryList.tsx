@@ -70,8 +70,8 @@ export function QueryList<Item>({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <Column style={header || query.error ? styles.header : undefined}>
-          {query.data && <StaleDataNotice query={query} />}
+        <Column style={header || query.isRefetchError ? styles.header : undefined}>
+          {query.isRefetchError && <StaleDataNotice query={query} />}
           {header}
         </Column>
       }

@@ -10,11 +10,17 @@ import { colors } from '@/theme';
 import { AppText } from './AppText';
 import { Callout } from './Callout';
 import { Column, Row } from './Layout';
+import { NotFoundMessage } from './NotFoundMessage';
 import { StateMessage } from './StateMessage';
 
 const SLOW_REQUEST_THRESHOLD_MS = 2500;
 
 type QueryState = Pick<UseQueryResult, 'error' | 'fetchStatus'> & { refetch: () => unknown };
+
+/** The server answers 404 for a removed record, and 400 for the malformed id of a truncated link. */
+function isNotFoundError(error: unknown): boolean {
+  return isClientError(error) && [400, 404].includes(error.status);
+}
 
 function LoadingView({ placeholder }: { placeholder: ReactNode }) {
   const { t } = useCopy();
@@ -45,6 +51,7 @@ export function QueryFallback({ query, placeholder }: { query: QueryState; place
   if (query.fetchStatus === 'paused')
     return <StateMessage icon={WifiOff} title={t('common.offlineTitle')} message={t('common.offlineBody')} />;
   if (!query.error || query.fetchStatus === 'fetching') return <LoadingView placeholder={placeholder} />;
+  if (isNotFoundError(query.error)) return <NotFoundMessage message={t('errors.notFound')} />;
   return (
     <StateMessage
       icon={CircleAlert}
@@ -76,8 +83,8 @@ interface QueryViewProps<Data> {
 
 /** Renders cached data first, unless the server reports that it no longer exists. */
 export function QueryView<Data>({ query, placeholder, children }: QueryViewProps<Data>) {
-  const isRemoved = isClientError(query.error) && query.error.status === 404;
-  if (query.data === undefined || isRemoved) return <QueryFallback query={query} placeholder={placeholder} />;
+  if (query.data === undefined || isNotFoundError(query.error))
+    return <QueryFallback query={query} placeholder={placeholder} />;
   return (
     <>
       <StaleDataNotice query={query} />

@@ -11,9 +11,10 @@ interface SectionProps {
   children?: ReactNode;
 }
 
+/** Without `children`, it titles the list that follows it. */
 export function Section({ title, action, children }: SectionProps) {
   return (
-    <View>
+    <View style={children === undefined && styles.listTitle}>
       <Row justify="space-between" style={action ? styles.titleRowWithAction : styles.titleRow}>
         <AppText role="heading" variant="eyebrow" color="quiet">
           {title}
@@ -26,6 +27,8 @@ export function Section({ title, action, children }: SectionProps) {
 }
 
 const styles = StyleSheet.create({
+  // Cancels the parent's gap, so that the title is as close to a list as to `children`.
+  listTitle: { marginBottom: -spacing.md },
   titleRow: { paddingVertical: spacing.sm },
   titleRowWithAction: { marginTop: -spacing.sm },
 });

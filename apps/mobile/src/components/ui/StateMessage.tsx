@@ -27,12 +27,17 @@ export function StateMessage({ icon: Icon, title, message, action }: StateMessag
           {message}
         </AppText>
       </Column>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   container: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xxl },
+  action: { minWidth: 160, maxWidth: '100%' },
   iconCircle: { padding: spacing.lg, borderRadius: radii.full, backgroundColor: colors.accentTint },
 });
