@@ -33,3 +33,15 @@ test('a failed next page offers a retry at the end of the list', async ({ page, 
   await getButton(page, 'Try again').click();
   await expect(getVisibleText(page, '+777P')).toBeVisible();
 });
+
+test('one retry reloads every failed part of a screen', async ({ page, server }) => {
+  await page.route(/\/admin\/closes/, (route) =>
+    route.request().isNavigationRequest() ? route.continue() : route.abort(),
+  );
+  await openAppAs(page, await server.createOperator(), '/admin/closes');
+  await expect(getButton(page, 'Try again')).toHaveCount(2);
+
+  await page.unrouteAll();
+  await getButton(page, 'Try again').first().click();
+  await expect(getButton(page, 'Try again')).toHaveCount(0);
+});

@@ -57,3 +57,25 @@ for (const { language, ...deviceOptions } of DEVICES) {
     }
   });
 }
+
+test('the longest nickname and artist name fit My Page at width 320', async ({ page, server }) => {
+  const artistName = 'The Wonderful Midnight Marching Mermaids';
+  const artistId = await server.createArtist(artistName);
+  await page.setViewportSize({ width: 320, height: 844 });
+  await openAppAs(page, await server.createFan({ artistId, nickname: '가나다라마바사아자차카타' }), '/my');
+  await getVisibleText(page, artistName).waitFor();
+  expect(await findScreenDefects(page, getTranslator('en'))).toEqual([]);
+});
+
+test('the screen checks report each kind of defect', async ({ page }) => {
+  await page.setContent(`<html lang="en"><title>Defects</title>
+    <p>common.missing {{count}} We couldn't load this</p>
+    <div dir="auto" style="width: 500px">Too wide</div><button></button>`);
+  expect(await findScreenDefects(page, getTranslator('en'))).toEqual([
+    'raw copy: common.missing',
+    'raw copy: {{',
+    'error state: common.loadFailedTitle',
+    'horizontal overflow: Too wide',
+    'axe button-name: <button></button>',
+  ]);
+});

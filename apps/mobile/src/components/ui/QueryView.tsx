@@ -6,6 +6,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useCopy } from '@/hooks/app/useCopy';
 import { getErrorMessage } from '@/lib/api/error-message';
+import { queryClient } from '@/lib/api/query-client';
 import { colors } from '@/theme';
 import { AppText } from './AppText';
 import { Callout } from './Callout';
@@ -15,11 +16,16 @@ import { StateMessage } from './StateMessage';
 
 const SLOW_REQUEST_THRESHOLD_MS = 2500;
 
-type QueryState = Pick<UseQueryResult, 'error' | 'fetchStatus'> & { refetch: () => unknown };
+type QueryState = Pick<UseQueryResult, 'error' | 'fetchStatus'>;
 
 /** The server answers 404 for a removed record, and 400 for the malformed id of a truncated link. */
 function isNotFoundError(error: unknown): boolean {
   return isClientError(error) && [400, 404].includes(error.status);
+}
+
+/** An outage fails every query of a screen, so one tap retries them all. */
+function retryFailedQueries(): void {
+  void queryClient.refetchQueries({ type: 'active', predicate: ({ state }) => state.status === 'error' });
 }
 
 function LoadingView({ placeholder }: { placeholder: ReactNode }) {
@@ -57,7 +63,7 @@ export function QueryFallback({ query, placeholder }: { query: QueryState; place
       icon={CircleAlert}
       title={t('common.loadFailedTitle')}
       message={getErrorMessage(query.error)}
-      action={{ label: t('common.retry'), variant: 'secondary', onPress: () => void query.refetch() }}
+      action={{ label: t('common.retry'), variant: 'secondary', onPress: retryFailedQueries }}
     />
   );
 }
@@ -69,7 +75,7 @@ export function StaleDataNotice({ query }: { query: QueryState }) {
     <Callout
       tone="warning"
       message={t('common.refreshFailed')}
-      action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
+      action={{ label: t('common.retry'), onPress: retryFailedQueries }}
     />
   );
 }

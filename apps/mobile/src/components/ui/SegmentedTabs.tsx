@@ -26,6 +26,7 @@ export function SegmentedTabs<Value extends string>({ options, value, onChange }
               variant={options.length > 2 ? 'label' : 'strong'}
               color={isSelected ? 'text' : 'quiet'}
               align="center"
+              numberOfLines={2}
             >
               {option.label}
             </AppText>

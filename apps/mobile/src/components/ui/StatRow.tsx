@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
 import { Column, Row } from './Layout';
 
@@ -13,7 +14,7 @@ export function StatRow({ stats }: { stats: Stat[] }) {
   return (
     <Row gap="md" align="flex-start" justify="space-between" canWrap>
       {stats.map(({ label, value, suffix }) => (
-        <Column key={label} gap="none" accessible>
+        <Column key={label} gap="none" accessible style={styles.stat}>
           <AppText variant="eyebrow" color="quiet">
             {label}
           </AppText>
@@ -26,3 +27,5 @@ export function StatRow({ stats }: { stats: Stat[] }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ stat: { maxWidth: '100%' } });
