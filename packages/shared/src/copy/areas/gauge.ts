@@ -39,6 +39,6 @@ export const gaugeCopy = {
   },
   adsLink: { en: 'Subway ads', ko: '지하철 광고' },
   adsLinkHint: { en: 'Won by this fandom', ko: '이 팬덤이 달성한 광고' },
-  photosLink: { en: 'Photo board', ko: '사진 게시판' },
+  photosLink: { en: 'Photo board', ko: '포토 게시판' },
   photosLinkHint: { en: 'Posted and PICKed by fans', ko: '팬들이 올리고 PICK한 사진' },
 } satisfies Messages;

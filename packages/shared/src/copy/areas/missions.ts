@@ -31,11 +31,11 @@ const overviewCopy = {
   inviteFriends: { en: 'Invite friends', ko: '친구 초대' },
   newFansNeeded_one: {
     en: 'One more new fan adds {{bonus, points}} today',
-    ko: '오늘 새 팬이 한 명만 더 오면 게이지 +{{bonus, points}}',
+    ko: '오늘 신규 팬이 한 명만 더 오면 게이지 +{{bonus, points}}',
   },
   newFansNeeded_other: {
     en: '{{count}} more new fans add {{bonus, points}} today',
-    ko: '오늘 새 팬이 {{count}}명 더 오면 게이지 +{{bonus, points}}',
+    ko: '오늘 신규 팬이 {{count}}명 더 오면 게이지 +{{bonus, points}}',
   },
   newFanBonusWon: {
     en: 'New fans added {{bonus, points}} today',

@@ -125,7 +125,7 @@ const summaryCopy = {
   'short.newFirst': { en: 'In the lead today', ko: '오늘 선두예요' },
   'short.noPoints': { en: 'No points yet today', ko: '오늘은 아직 0P' },
   'short.wasFirst': { en: 'First yesterday: defend it', ko: '어제 1위, 오늘도 지켜요' },
-  newFansToday: { en: 'New fans today', ko: '오늘 새 팬' },
+  newFansToday: { en: 'New fans today', ko: '오늘 신규 팬' },
   newFanGoal: { en: '+{{bonus, points}} at {{threshold}}', ko: '{{threshold}}명이면 +{{bonus, points}}' },
   newFanBonusGiven: { en: '+{{bonus, points}} added', ko: '+{{bonus, points}} 받았어요' },
   invite: { en: 'Invite', ko: '초대' },
