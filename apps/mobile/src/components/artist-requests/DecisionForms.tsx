@@ -11,13 +11,18 @@ import { DiscardGuard } from '../ui/DiscardGuard';
 import { InputField } from '../ui/InputField';
 import { SubmitButton } from '../ui/SubmitButton';
 
+interface DecisionFormProps {
+  request: ArtistRequest;
+  isActive: boolean;
+}
+
 function returnToQueue(message: string): void {
   showToast(message);
   navigateBack('/admin/artist-requests');
   invalidateScopes('admin', 'artists', 'artistRequests');
 }
 
-export function ApprovalForm({ request }: { request: ArtistRequest }) {
+export function ApprovalForm({ request, isActive }: DecisionFormProps) {
   const { t } = useCopy();
   const form = useApiForm({
     schema: endpoints.approveArtistRequest.body.shape.details.unwrap(),
@@ -32,6 +37,7 @@ export function ApprovalForm({ request }: { request: ArtistRequest }) {
       returnToQueue(t('artistRequests.approvedToast'));
     },
   });
+  if (!isActive) return null;
   return (
     <>
       <ArtistDetailFields bindField={form.bindField} aliases={form.bindField('aliases')} />
@@ -41,7 +47,7 @@ export function ApprovalForm({ request }: { request: ArtistRequest }) {
   );
 }
 
-export function RejectionForm({ request }: { request: ArtistRequest }) {
+export function RejectionForm({ request, isActive }: DecisionFormProps) {
   const { t } = useCopy();
   const form = useApiForm({
     schema: endpoints.rejectArtistRequest.body,
@@ -51,6 +57,7 @@ export function RejectionForm({ request }: { request: ArtistRequest }) {
       returnToQueue(t('artistRequests.rejectedToast'));
     },
   });
+  if (!isActive) return null;
   return (
     <>
       <InputField {...form.bindField('reason')} label={t('artistRequests.rejectReasonLabel')} multiline />

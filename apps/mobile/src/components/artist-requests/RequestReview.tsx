@@ -51,7 +51,9 @@ export function RequestReview({ request }: { request: ArtistRequestReview }) {
           { value: 'reject', label: t('artistRequests.rejectTab') },
         ]}
       />
-      {decision === 'approve' ? <ApprovalForm request={request} /> : <RejectionForm request={request} />}
+      {/* Both forms stay mounted, so that switching keeps their input. */}
+      <ApprovalForm request={request} isActive={decision === 'approve'} />
+      <RejectionForm request={request} isActive={decision === 'reject'} />
     </>
   );
 }

@@ -1,12 +1,13 @@
 import type { Standing } from '@cheerline/shared/api/endpoints/ranking';
 import { NEW_FAN_BONUS_POINTS, NEW_FAN_BONUS_THRESHOLD } from '@cheerline/shared/rules/bonuses';
+import { getDayEnd } from '@cheerline/shared/rules/calendar';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCopy } from '@/hooks/app/useCopy';
 import { useFocusSubscription } from '@/hooks/app/useFocusSubscription';
-import { useDayKey } from '@/hooks/app/useServerClock';
+import { useDayKey, useMidnightCountdown } from '@/hooks/app/useServerClock';
 import { useStandingQuery } from '@/hooks/ranking/useRankingQueries';
 import { queries } from '@/lib/api/client';
 import { spacing } from '@/theme';
@@ -27,6 +28,17 @@ function Tile({ title, onPress, children }: { title: string; onPress: () => void
   );
 }
 
+function CloseCountdown() {
+  const { t } = useCopy();
+  const countdown = useMidnightCountdown();
+  const closeTime = getDayEnd(useDayKey());
+  return (
+    <AppText variant="caption" color="quiet" isTabular>
+      {t('ranking.closesInShort', { countdown, closeTime })}
+    </AppText>
+  );
+}
+
 function RankTile({ standing }: { standing: Standing | undefined }) {
   const translator = useCopy();
   const { t, format } = translator;
@@ -42,6 +54,7 @@ function RankTile({ standing }: { standing: Standing | undefined }) {
           {summarizeProjection(translator, standing)}
         </AppText>
       )}
+      <CloseCountdown />
     </Tile>
   );
 }

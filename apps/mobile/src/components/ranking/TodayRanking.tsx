@@ -1,10 +1,12 @@
 import { addDays } from '@cheerline/shared/rules/calendar';
+import { router } from 'expo-router';
+import { useCopy } from '@/hooks/app/useCopy';
 import { useDayKey } from '@/hooks/app/useServerClock';
 import { useLiveArtist } from '@/hooks/artists/useLiveArtist';
 import { useProfile } from '@/hooks/auth/useProfile';
 import { useStandingQuery } from '@/hooks/ranking/useRankingQueries';
-import { NoArtistState } from '../artists/NoArtistState';
 import { HiddenArtistNotice } from '../independence/HiddenArtistNotice';
+import { Button } from '../ui/Button';
 import { CardPlaceholder } from '../ui/Placeholders';
 import { QueryFallback } from '../ui/QueryView';
 import { BonusCard } from './BonusCard';
@@ -17,8 +19,9 @@ function OwnStanding({ artistId, isListLoaded }: { artistId: string; isListLoade
   const standing = standingQuery.data;
   if (!standing) {
     const placeholder = <CardPlaceholder bodyHeight={104} />;
+    if (standingQuery.isFetching) return placeholder;
     // Until it loads, the list shows the offline or error state for both.
-    return isListLoaded ? <QueryFallback query={standingQuery} placeholder={placeholder} /> : placeholder;
+    return isListLoaded && <QueryFallback query={standingQuery} placeholder={placeholder} />;
   }
   if (standing.isHidden) return artist && <HiddenArtistNotice artist={artist} />;
   return (
@@ -30,6 +33,7 @@ function OwnStanding({ artistId, isListLoaded }: { artistId: string; isListLoade
 }
 
 export function TodayRanking() {
+  const { t } = useCopy();
   const { artistId } = useProfile();
   const today = useDayKey();
   return (
@@ -38,7 +42,11 @@ export function TodayRanking() {
       dayKey={today}
       renderHeader={(day) =>
         artistId === null ? (
-          <NoArtistState />
+          <Button
+            variant="secondary"
+            label={t('artists.chooseArtist')}
+            onPress={() => router.push('/pick-artist')}
+          />
         ) : (
           <OwnStanding artistId={artistId} isListLoaded={day !== undefined} />
         )

@@ -6,6 +6,10 @@ import {
 import type { Messages } from '../language';
 
 const listCopy = {
+  closesInShort: {
+    en: '{{countdown}} until {{closeTime, time}}',
+    ko: '{{closeTime, time}}까지 {{countdown}}',
+  },
   closesIn: {
     en: 'Closes in {{countdown}} · {{closeTime, time}} your time',
     ko: '마감까지 {{countdown}} · 내 시간 {{closeTime, time}}',
