@@ -6,7 +6,8 @@ import { isGaugeAhead, type GaugeProgress } from '@cheerline/shared/rules/gauge'
 import type { AppContext } from '../../context';
 import { readProgressByArtist } from './gauge';
 
-const POLL_INTERVAL_MS = 400;
+/** Each poll costs one socket write per watcher, so this is as long as a one-second update allows. */
+const POLL_INTERVAL_MS = 700;
 /** A query on a dead connection can hang for minutes, so the next poll stops waiting for it. */
 const POLL_TIMEOUT_MS = 10_000;
 const MAX_WATCHER_COUNT = 10_000;

@@ -13,9 +13,12 @@ import { getGauge, readProgressByArtist } from './gauge';
 /** Takes the response over from Fastify, so that an event costs one socket write and no stream pipeline. */
 function openEventStream(reply: FastifyReply) {
   reply.hijack();
+  // Chunk framing would turn each event into four buffers. Without it, the body ends with the connection.
+  reply.raw.removeHeader('transfer-encoding');
   return reply.raw.writeHead(200, {
     // Includes the CORS and security headers.
     ...(reply.getHeaders() as OutgoingHttpHeaders),
+    connection: 'close',
     'content-type': 'text/event-stream',
     'cache-control': 'no-store, no-transform',
     // Disables response buffering in nginx.
