@@ -10,6 +10,8 @@ const JPEG_QUALITY = 85;
 // Decoding a 50-megapixel image can take over 100 MB, so images are decoded one at a time and never cached.
 const runSerially = pLimit(1);
 sharp.cache(false);
+// sharp uses every core once MALLOC_ARENA_MAX is set, and each of its threads holds its own buffers.
+sharp.concurrency(1);
 
 async function validateImageHeader(source: string | Buffer): Promise<void> {
   const { format, compression, width, height } = await sharp(source, { limitInputPixels: false }).metadata();
