@@ -12,10 +12,10 @@ import { navigateBack } from '@/lib/device/navigation';
 import { showToast } from '@/lib/stores/toast';
 import { ImageField } from '../media/ImageField';
 import { DiscardGuard } from '../ui/DiscardGuard';
-import { InputField } from '../ui/InputField';
 import { Column } from '../ui/Layout';
 import { SubmitButton } from '../ui/SubmitButton';
 import { TextButton } from '../ui/TextButton';
+import { NicknameField } from './NicknameField';
 import { OwnProfileImage } from './OwnProfileImage';
 
 const profileFormSchema = endpoints.updateProfile.body
@@ -55,13 +55,7 @@ export function ProfileForm() {
         label={t('account.photoLabel')}
         hint={t('account.photoHint')}
       />
-      <InputField
-        {...form.bindField('nickname')}
-        label={t('auth.nicknameLabel')}
-        hint={t('auth.nicknameHint')}
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <NicknameField {...form.bindField('nickname')} />
       <SubmitButton form={form} label={t('common.save')} />
       <DiscardGuard form={form} />
     </Column>

@@ -1,9 +1,9 @@
 import type { Ticket } from '@cheerline/shared/api/endpoints/campaigns';
-import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { useCopy } from '@/hooks/app/useCopy';
-import { cardGradient, colors, radii, spacing } from '@/theme';
+import { colors, radii, spacing } from '@/theme';
+import { BrandGradient } from '../brand/BrandGradient';
 import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Layout';
 import { StatRow } from '../ui/StatRow';
@@ -15,19 +15,14 @@ export function TicketStub({ ticket }: { ticket: Ticket }) {
   const { round, wonDate } = ticket;
   return (
     <TapTarget style={styles.ticket} onPress={() => router.push(`/win/${ticket.id}`)}>
-      <LinearGradient
-        colors={cardGradient}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
-        style={styles.section}
-      >
+      <BrandGradient style={styles.section}>
         <AppText variant="eyebrow" color="onDark">
           {t('campaigns.ticketSummary', { round, wonDate })}
         </AppText>
         <AppText variant="heading" color="onDark">
           {ticket.artist.name}
         </AppText>
-      </LinearGradient>
+      </BrandGradient>
       <Row justify="space-between" canWrap style={styles.section}>
         <StatRow stats={[{ label: t('campaigns.myPartLabel'), value: format.points(ticket.ownAmount) }]} />
         <AdStatusBadge campaign={ticket} />

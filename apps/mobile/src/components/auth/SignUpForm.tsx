@@ -6,9 +6,10 @@ import { api } from '@/lib/api/client';
 import { showErrorToast } from '@/lib/api/error-message';
 import { setProfile } from '@/lib/api/session';
 import { useEntryLinkStore } from '@/lib/stores/entry-link';
+import { NicknameField } from '../account/NicknameField';
 import { LegalLinks } from '../policy/LegalLinks';
 import { CheckboxField } from '../ui/ChoiceFields';
-import { DateField, InputField } from '../ui/InputField';
+import { DateField } from '../ui/InputField';
 import { Column } from '../ui/Layout';
 import { SubmitButton } from '../ui/SubmitButton';
 import { TextButton } from '../ui/TextButton';
@@ -34,13 +35,7 @@ export function SignUpForm() {
 
   return (
     <Column gap="lg">
-      <InputField
-        {...form.bindField('nickname')}
-        label={t('auth.nicknameLabel')}
-        hint={t('auth.nicknameHint')}
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <NicknameField {...form.bindField('nickname')} />
       <DateField
         {...form.bindField('birthDate')}
         label={t('auth.birthDateLabel')}

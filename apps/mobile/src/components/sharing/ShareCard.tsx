@@ -1,8 +1,8 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCopy } from '@/hooks/app/useCopy';
-import { cardGradient, colors, radii, spacing } from '@/theme';
+import { colors, radii, spacing } from '@/theme';
+import { BrandGradient } from '../brand/BrandGradient';
 import { Wordmark } from '../brand/Wordmark';
 import { AppText } from '../ui/AppText';
 import { Column } from '../ui/Layout';
@@ -24,12 +24,7 @@ export function ShareCard({ ref, eyebrow, title, subtitle, children }: ShareCard
     <View style={styles.roundedFrame}>
       {/* The captured view is opaque and square, since messengers show transparent corners as black. */}
       <View ref={ref} collapsable={false} testID="share-card" style={styles.card}>
-        <LinearGradient
-          colors={cardGradient}
-          start={{ x: 0, y: 0 }}
-          end={{ x: 1, y: 1 }}
-          style={styles.section}
-        >
+        <BrandGradient style={styles.section}>
           <AppText variant="eyebrow" color="onDark">
             {eyebrow}
           </AppText>
@@ -37,7 +32,7 @@ export function ShareCard({ ref, eyebrow, title, subtitle, children }: ShareCard
             {title}
           </AppText>
           {subtitle !== undefined && <AppText color="onDark">{subtitle}</AppText>}
-        </LinearGradient>
+        </BrandGradient>
         {children ? <Column style={[styles.section, styles.body]}>{children}</Column> : null}
         <View style={styles.section}>
           <Wordmark />
